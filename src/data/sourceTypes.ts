@@ -1,0 +1,95 @@
+/** The shapes of the bundled JSON files. The catalog adds `categoryId` and the audio files. */
+
+export type Dialect = 'DR' | 'MX' | 'neutral';
+export type ItemKind = 'word' | 'phrase';
+export type Speaker = 'coach' | 'player' | 'teammate' | 'trainer' | 'umpire' | 'reporter' | 'clerk';
+
+/** `items/<category_id>.json` holds an array of these. The id starts with `<category_id>_`. */
+export interface ItemSource {
+  id: string;
+  en: string;
+  es: string;
+  dialect: Dialect;
+  kind: ItemKind;
+  alternativesEn?: string[];
+  alternativesEs?: string[];
+  /** Shown to English speakers. `*asterisks*` mark the words to print in bold. */
+  usageNoteEn?: string;
+  /** Shown to Spanish speakers. */
+  usageNoteEs?: string;
+}
+
+/** `dialogues/<category_id>.json` holds an array of these. The id starts with `dialogue_`. */
+export interface DialogueSource {
+  id: string;
+  titleEn: string;
+  titleEs: string;
+  settingEn: string;
+  settingEs: string;
+  /** Exactly two different speakers. */
+  lines: { speaker: Speaker; en: string; es: string }[];
+}
+
+/** `episodes/<id>.json`. The id starts with `episode_`. */
+export interface EpisodeSource {
+  id: string;
+  order: number;
+  titleEn: string;
+  titleEs: string;
+  settingEn: string;
+  settingEs: string;
+  /** Shown on the finish screen. */
+  epilogueEn: string;
+  epilogueEs: string;
+  /** The first node starts the episode. */
+  nodes: {
+    id: string;
+    /** An unspoken stage direction before the coach's line. */
+    sceneEn?: string;
+    sceneEs?: string;
+    coachEn: string;
+    coachEs: string;
+    replies: {
+      textEn: string;
+      textEs: string;
+      correct: boolean;
+      /** Null on a wrong reply, and on a correct reply that ends the episode. */
+      nextNodeId: string | null;
+      correctionEn?: string;
+      correctionEs?: string;
+    }[];
+  }[];
+}
+
+/** `lifeTopics/<id>.json`. The id starts with `life_`. */
+export interface LifeTopicSource {
+  id: string;
+  order: number;
+  titleEn: string;
+  titleEs: string;
+  summaryEn: string;
+  summaryEs: string;
+  sections: { id: string; titleEn: string; titleEs: string; bodyEn: string; bodyEs: string }[];
+  /** What to bring, where the topic has an errand. */
+  checklist?: { en: string; es: string }[];
+  phraseItemIds: string[];
+  questions: {
+    promptEn: string;
+    promptEs: string;
+    options: { en: string; es: string }[];
+    correctIndex: number;
+    explanationEn: string;
+    explanationEs: string;
+  }[];
+}
+
+/** `situations.json` holds an array of these. The id starts with `situation_`. */
+export interface SituationSource {
+  id: string;
+  titleEn: string;
+  titleEs: string;
+  summaryEn: string;
+  summaryEs: string;
+  /** 8 to 12 items in the order of the conversation, between two speakers. */
+  lines: { itemId: string; speaker: Speaker }[];
+}
