@@ -93,3 +93,10 @@ export interface SituationSource {
   /** 8 to 12 items in the order of the conversation, between two speakers. */
   lines: { itemId: string; speaker: Speaker }[];
 }
+
+/** `announcements.json` holds an array of these: the lines that Driving Mode speaks. */
+export interface AnnouncementSource {
+  id: string;
+  en: string;
+  es: string;
+}

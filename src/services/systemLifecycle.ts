@@ -1,0 +1,13 @@
+import { AppState } from 'react-native';
+
+import type { AppLifecycle } from './AppLifecycle';
+
+export const systemLifecycle: AppLifecycle = {
+  isForeground: () => AppState.currentState === 'active',
+  addListener(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      listener(state === 'active');
+    });
+    return () => subscription.remove();
+  },
+};
