@@ -1,0 +1,4 @@
+import type { EpisodeSource } from '../../domain/contentSources';
+
+export const episodes: EpisodeSource[] = [
+];

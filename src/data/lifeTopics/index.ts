@@ -1,0 +1,4 @@
+import type { LifeTopicSource } from '../../domain/contentSources';
+
+export const lifeTopics: LifeTopicSource[] = [
+];
