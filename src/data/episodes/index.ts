@@ -1,4 +1,3 @@
 import type { EpisodeSource } from '../../domain/contentSources';
 
-export const episodes: EpisodeSource[] = [
-];
+export const episodes: EpisodeSource[] = [];

@@ -1,4 +1,3 @@
 import type { LifeTopicSource } from '../../domain/contentSources';
 
-export const lifeTopics: LifeTopicSource[] = [
-];
+export const lifeTopics: LifeTopicSource[] = [];

@@ -19,8 +19,6 @@ const LANGUAGE_PAIRS: Record<Direction, LanguagePair> = {
 /** The locales that format numbers and dates. Both write one thousand as 1,000. */
 export const LOCALES: Record<Language, string> = { en: 'en-US', es: 'es-MX' };
 
-const FIELD_SUFFIXES = { en: 'En', es: 'Es' } as const;
-
 export function getLanguagePair(direction: Direction): LanguagePair {
   return LANGUAGE_PAIRS[direction];
 }
@@ -32,7 +30,7 @@ export function getDefaultDirection(deviceLocale: string): Direction {
 /** `getLocalized(category, 'name', 'es')` returns `category.nameEs`. */
 export function getLocalized<
   Field extends string,
-  Source extends Partial<Record<`${Field}${'En' | 'Es'}`, unknown>>,
->(source: Source, field: Field, language: Language): Source[`${Field}${'En' | 'Es'}`] {
-  return source[`${field}${FIELD_SUFFIXES[language]}`];
+  Source extends Partial<Record<`${Field}En` | `${Field}Es`, unknown>>,
+>(source: Source, field: Field, language: Language): Source[`${Field}En`] | Source[`${Field}Es`] {
+  return language === 'en' ? source[`${field}En`] : source[`${field}Es`];
 }
