@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  fakeTimers: { enableGlobally: true },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['./test/setup.ts'],
   testMatch: ['**/*.test.ts?(x)'],
