@@ -1,5 +1,6 @@
 import type { Catalog } from './data/catalog';
 import { type ClipPlayer, createClipPlayer } from './playback/clipPlayer';
+import { createDrivingRunner, type DrivingRunner } from './playback/drivingRunner';
 import type { Services } from './services/Services';
 import { type ActiveTimeTracker, startActiveTimeTracker } from './store/activeTimeTracker';
 import { createProgress, type Progress } from './store/progress';
@@ -9,6 +10,7 @@ export interface Runtime {
   catalog: Catalog;
   progress: Progress;
   clipPlayer: ClipPlayer;
+  drivingRunner: DrivingRunner;
   activeTime: ActiveTimeTracker;
 }
 
@@ -16,11 +18,21 @@ export interface Runtime {
 export function createRuntime(services: Services, catalog: Catalog): Runtime {
   const categoryIds = catalog.categories.map((category) => category.id);
   const progress = createProgress(services, categoryIds);
+  const { audioPlayer, clock } = services;
+  const clipPlayer = createClipPlayer(services, progress);
+  // A clip that a drive replaced is no longer active: stopping it later would stop the drive.
+  audioPlayer.addListener('sourceChanged', ({ source }) => {
+    if (source === 'queue') {
+      clipPlayer.state.setState({ activeClip: null });
+    }
+  });
+  audioPlayer.addListener('pausedBySystem', clipPlayer.stopClip);
   return {
     services,
     catalog,
     progress,
-    clipPlayer: createClipPlayer(services, progress),
+    clipPlayer,
+    drivingRunner: createDrivingRunner({ audioPlayer, catalog, progress, clock }),
     activeTime: startActiveTimeTracker(services, progress),
   };
 }

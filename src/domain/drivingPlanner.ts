@@ -1,10 +1,10 @@
 import type { Announcement, AudioFile, BilingualAudio, Item } from './content';
 import { type Direction, getLanguagePair, type Language } from './language';
-
-const AUDIO_RATES = [0.75, 1, 1.25];
+import { AUDIO_RATES, type AudioRate } from './preferences';
 
 export const DRIVING_ROUNDS = [1, 2, 3, 4] as const;
 export type DrivingRound = (typeof DRIVING_ROUNDS)[number];
+export const LAST_DRIVING_ROUND: DrivingRound = 4;
 
 const ITEM_GAP_MS = 1000;
 const ROUND_3_PAUSE_MS = 4000;
@@ -15,7 +15,6 @@ export type DrivingStep =
 
 /** An announcement, or one item in one round. It is the unit that Skip moves over. */
 export interface DrivingSegment {
-  type: 'roundAnnouncement' | 'item' | 'closingAnnouncement';
   round: DrivingRound;
   /** Null for an announcement. */
   item: Item | null;
@@ -63,23 +62,13 @@ export function planLesson(
     const audio = getAnnouncement(`driving_round_${round}`);
     const steps = planItemSteps(round, direction);
     return [
-      {
-        type: 'roundAnnouncement',
-        round,
-        item: null,
-        itemIndex: 0,
-        audio,
-        steps: announcementSteps,
-      },
-      ...items.map((item, itemIndex): DrivingSegment => {
-        return { type: 'item', round, item, itemIndex, audio: item, steps };
-      }),
+      { round, item: null, itemIndex: 0, audio, steps: announcementSteps },
+      ...items.map((item, itemIndex) => ({ round, item, itemIndex, audio: item, steps })),
     ];
   }
 
   const closingSegment: DrivingSegment = {
-    type: 'closingAnnouncement',
-    round: 4,
+    round: LAST_DRIVING_ROUND,
     item: null,
     itemIndex: items.length,
     audio: getAnnouncement('driving_lesson_complete'),
@@ -88,13 +77,13 @@ export function planLesson(
   return [...DRIVING_ROUNDS.flatMap(planRound), closingSegment];
 }
 
-/** The player's rate also scales silence, so the file that lasts `pauseMs` is `rate` times as long. */
-function getSilenceClip(pauseMs: number, rate: number): SilenceClip {
+/** The player's rate also scales silence, so the file's duration is `pauseMs` times `rate`. */
+function getSilenceClip(pauseMs: number, rate: AudioRate): SilenceClip {
   const durationMs = pauseMs * rate;
   return { file: `silence/silence_${durationMs}.mp3`, durationMs };
 }
 
-export function getStepFile(step: DrivingStep, audio: BilingualAudio, rate: number): AudioFile {
+export function getStepFile(step: DrivingStep, audio: BilingualAudio, rate: AudioRate): AudioFile {
   if (step.type === 'pause') {
     return getSilenceClip(step.durationMs, rate).file;
   }
