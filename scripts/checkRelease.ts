@@ -1,0 +1,32 @@
+/** Checks everything about a release build that can be checked without a platform SDK. */
+import { rmSync } from 'node:fs';
+
+import { checkClipsAreBundled, checkResourceNames, listClips } from './release/audioAssets';
+import { buildBundle, compileBytecode } from './release/bundle';
+import { checkCompiledStyles, checkSources, readBundleSources } from './release/bundleContents';
+import { checkAutolinking, runCodegen } from './release/nativeModules';
+import { OUTPUT_DIRECTORY, PLATFORMS } from './release/project';
+import { checkSize } from './release/sizeBudget';
+
+const MAX_BYTECODE_MB = 6.5;
+const MAX_AUDIO_MB = 45;
+
+rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+
+console.log(`Autolinking: ${checkAutolinking()} native libraries on both platforms`);
+
+const clips = listClips();
+checkResourceNames(clips);
+console.log(checkSize(`Audio, ${clips.length} clips`, clips, MAX_AUDIO_MB));
+
+for (const platform of PLATFORMS) {
+  console.log(`Building the ${platform} bundle…`);
+  runCodegen(platform);
+  const bundle = buildBundle(platform);
+  checkSources(readBundleSources(bundle));
+  checkCompiledStyles(bundle);
+  checkClipsAreBundled(clips, bundle);
+  console.log(checkSize(`Bytecode, ${platform}`, [compileBytecode(bundle)], MAX_BYTECODE_MB));
+}
+
+console.log(`Release checks passed. The output is in ${OUTPUT_DIRECTORY}.`);

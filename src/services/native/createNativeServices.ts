@@ -1,0 +1,33 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Platform } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import HapticFeedback from 'react-native-haptic-feedback';
+
+import type { Services } from '../Services';
+import { systemClock } from '../systemClock';
+import { systemLifecycle } from '../systemLifecycle';
+import { AndroidTimePicker } from './AndroidTimePicker';
+import { IosTimePicker } from './IosTimePicker';
+import { createMmkvProgressStore } from './mmkvProgressStore';
+import { createNotifeeReminders } from './notifeeReminders';
+import { createTrackPlayerAudioPlayer } from './trackPlayerAudioPlayer';
+
+export function createNativeServices(): Services {
+  return {
+    progressStore: createMmkvProgressStore(),
+    audioPlayer: createTrackPlayerAudioPlayer(),
+    reminders: createNotifeeReminders(),
+    keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
+    haptics: {
+      signalSuccess: () => HapticFeedback.trigger('notificationSuccess'),
+      signalFailure: () => HapticFeedback.trigger('notificationError'),
+    },
+    clock: systemClock,
+    lifecycle: systemLifecycle,
+    random: Math.random,
+    // iOS reports Spanish only because Info.plist lists it in CFBundleLocalizations.
+    deviceLocale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    hideSplashScreen: () => void BootSplash.hide({ fade: true }),
+    TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
+  };
+}
