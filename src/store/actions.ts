@@ -50,7 +50,7 @@ export interface ProgressActions {
   completeListening(session: CompletedSession & { categoryId: string | null }): void;
 }
 
-const DEFAULT_SETTINGS: Omit<Settings, 'direction'> = {
+export const DEFAULT_SETTINGS: Omit<Settings, 'direction'> = {
   reminderTime: null,
   crashReportsOn: false,
   audioRate: 1,

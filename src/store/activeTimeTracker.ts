@@ -48,6 +48,9 @@ export function startActiveTimeTracker(
   }
 
   function saveCountedTime(): void {
+    if (progress.state.getState().failure !== null) {
+      return;
+    }
     const seconds = Math.floor(unsavedMs / MS_PER_SECOND);
     unsavedMs -= seconds * MS_PER_SECOND;
     progress.refreshToday();

@@ -53,19 +53,24 @@ export function createProgress(
     return clock.toLocalTime(clock.getEpochMs()).date;
   }
 
-  function runOperations(): void {
-    for (let operation = operations[0]; operation; operation = operations[0]) {
-      let publishResult: () => void;
-      try {
-        publishResult = operation();
-      } catch (error) {
-        state.setState({ failure: error instanceof NewerSchemaError ? 'newerVersion' : 'corrupt' });
-        return;
-      }
-      operations.shift();
-      publishResult();
+  function runNextOperation(): void {
+    const operation = operations[0];
+    if (operation === undefined) {
+      return;
     }
-    if (state.getState().failure !== null) {
+    let publishResult: () => void;
+    try {
+      publishResult = operation();
+    } catch (error) {
+      state.setState({ failure: error instanceof NewerSchemaError ? 'newerVersion' : 'corrupt' });
+      return;
+    }
+    // The operation leaves the queue last, so that a subscriber's action is queued behind it.
+    publishResult();
+    operations.shift();
+    if (operations.length > 0) {
+      runNextOperation();
+    } else if (state.getState().failure !== null) {
       state.setState({ failure: null });
     }
   }
@@ -73,7 +78,7 @@ export function createProgress(
   function enqueueOperation(operation: () => () => void): void {
     operations.push(operation);
     if (operations.length === 1) {
-      runOperations();
+      runNextOperation();
     }
   }
 
@@ -125,7 +130,7 @@ export function createProgress(
         state.setState({ today });
       }
     },
-    retryStorage: runOperations,
+    retryStorage: runNextOperation,
     resetAll() {
       operations = [];
       enqueueOperation(() => {
