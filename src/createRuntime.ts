@@ -19,19 +19,11 @@ export function createRuntime(services: Services, catalog: Catalog): Runtime {
   const categoryIds = catalog.categories.map((category) => category.id);
   const progress = createProgress(services, categoryIds);
   const { audioPlayer, clock } = services;
-  const clipPlayer = createClipPlayer(services, progress);
-  // A clip that a drive replaced is no longer active: stopping it later would stop the drive.
-  audioPlayer.addListener('sourceChanged', ({ source }) => {
-    if (source === 'queue') {
-      clipPlayer.state.setState({ activeClip: null });
-    }
-  });
-  audioPlayer.addListener('pausedBySystem', clipPlayer.stopClip);
   return {
     services,
     catalog,
     progress,
-    clipPlayer,
+    clipPlayer: createClipPlayer(services, progress),
     drivingRunner: createDrivingRunner({ audioPlayer, catalog, progress, clock }),
     activeTime: startActiveTimeTracker(services, progress),
   };

@@ -68,6 +68,13 @@ export function createClipPlayer(
     }
   });
   audioPlayer.addListener('interrupted', stopClip);
+  audioPlayer.addListener('pausedBySystem', stopClip);
+  audioPlayer.addListener('sourceChanged', ({ source }) => {
+    // A drive replaced the clip, so a later `stopClip` must not stop the player.
+    if (source === 'queue') {
+      state.setState({ activeClip: null });
+    }
+  });
   lifecycle.addListener((isForeground) => {
     if (!isForeground) {
       stopClip();
