@@ -12,6 +12,7 @@ export interface LocalTime {
 
 export const MS_PER_SECOND = 1000;
 export const SECONDS_PER_MINUTE = 60;
+const MS_PER_UTC_DAY = 86_400_000;
 
 function formatDate(year: number, month: number, day: number): LocalDate {
   return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
@@ -59,4 +60,8 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 
 export function getMonth(date: LocalDate): LocalMonth {
   return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function countDaysSinceEpoch(date: LocalDate): number {
+  return toUtcDate(date).getTime() / MS_PER_UTC_DAY;
 }

@@ -9,6 +9,7 @@ export interface Question {
   item: Item;
   /** `item` and its distractors, shuffled. The same options are valid in both directions. */
   options: Item[];
+  correctIndex: number;
 }
 
 /** Returns the item's text in `language`, followed by its alternatives. */
@@ -66,7 +67,8 @@ export function buildQuestion(
         options.push(candidate);
       }
       if (options.length === OPTION_COUNT) {
-        return { item, options: shuffleArray(options, random) };
+        const shuffled = shuffleArray(options, random);
+        return { item, options: shuffled, correctIndex: shuffled.indexOf(item) };
       }
     }
   }
