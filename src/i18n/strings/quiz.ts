@@ -1,0 +1,19 @@
+export const en = {
+  position: 'Question {{number}} of {{total}}',
+  correctTitle: 'Base hit!',
+  wrongTitle: 'Swing and a miss',
+  pickedMeaning: 'You picked “{{text}}”',
+  correctAnswer: 'The call is *{{text}}*',
+  optionCorrect: '{{text}}, correct',
+  optionWrong: '{{text}}, wrong',
+};
+
+export const es: typeof en = {
+  position: 'Pregunta {{number}} de {{total}}',
+  correctTitle: '¡Buen batazo!',
+  wrongTitle: 'Abanicaste',
+  pickedMeaning: 'Elegiste “{{text}}”',
+  correctAnswer: 'La correcta es *{{text}}*',
+  optionCorrect: '{{text}}, correcta',
+  optionWrong: '{{text}}, incorrecta',
+};
