@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Item } from '../domain/content';
+import { getLocalized } from '../domain/language';
+import { useLanguages } from '../hooks/useLanguages';
+import { ItemLink } from './ItemLink';
+import { PlayButton } from './PlayButton';
+import { ThemedText } from './ThemedText';
+
+interface ItemRowProps {
+  item: Item;
+  leading?: ReactNode;
+}
+
+/** An item in the target language, with its translation and its audio. */
+export function ItemRow({ item, leading }: ItemRowProps): ReactElement {
+  const { base, target } = useLanguages();
+  return (
+    <View className="flex-row items-center gap-3 py-2.5">
+      {leading}
+      <ItemLink item={item}>
+        <ThemedText variant="label" language={target}>
+          {item[target]}
+        </ThemedText>
+        <ThemedText variant="detail" color="foregroundMuted">
+          {item[base]}
+        </ThemedText>
+      </ItemLink>
+      <PlayButton file={getLocalized(item, 'audio', target)} text={item[target]} />
+    </View>
+  );
+}

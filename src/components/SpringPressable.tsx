@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { BasePressable, type BasePressableProps } from './BasePressable';
+
+const PRESSED_SCALE = 0.97;
+const SPRING = { duration: 160, dampingRatio: 0.8 };
+
+interface SpringPressableProps extends BasePressableProps {
+  /** Positions the control in its parent. `className` styles the surface inside. */
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+/** A large control that shrinks while pressed. */
+export function SpringPressable({
+  containerStyle,
+  className = '',
+  ...pressableProps
+}: SpringPressableProps): ReactElement {
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return (
+    <Animated.View style={[containerStyle, scaleStyle]}>
+      <BasePressable
+        className={`grow ${className}`}
+        onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
+        onPressOut={() => scale.set(withSpring(1, SPRING))}
+        {...pressableProps}
+      />
+    </Animated.View>
+  );
+}
