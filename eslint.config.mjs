@@ -44,6 +44,7 @@ function createLayerConfig(directories, layerIndex) {
   const earlierLayers = LAYERS.slice(0, layerIndex).flat();
   if (earlierLayers.length > 0) {
     patterns.push({
+      caseSensitive: true,
       regex: `^(\\.\\./)+(${earlierLayers.join('|')})(/|$)`,
       message: `${directories.join(' and ')} must not import ${earlierLayers.join(', ')}.`,
     });
@@ -72,6 +73,10 @@ export default defineConfig(
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },

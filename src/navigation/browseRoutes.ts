@@ -1,0 +1,3 @@
+export const browseScreens = {};
+
+export const browseTabs = {};

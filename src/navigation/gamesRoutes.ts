@@ -1,0 +1,3 @@
+export const gamesScreens = {};
+
+export const gamesTabs = {};

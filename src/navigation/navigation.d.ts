@@ -1,0 +1,7 @@
+import type { StackParamList } from './stackNavigator';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

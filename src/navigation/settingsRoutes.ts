@@ -1,0 +1,3 @@
+export const settingsScreens = {};
+
+export const settingsTabs = {};
