@@ -1,0 +1,57 @@
+import { bundledContent } from '../src/data/bundledContent';
+import type { Catalog, ContentSources } from '../src/data/catalog';
+import type { LocalDate } from '../src/domain/dates';
+import type { Services } from '../src/services/Services';
+import { DOCUMENTS, SCHEMA_VERSION } from '../src/store/schema';
+import { createFakeAudioPlayer } from './fakeAudioPlayer';
+import { createFakeReminders } from './fakeReminders';
+import { createLongHistorySeed, createRegularSeed } from './historySeeds';
+import { multiplyItems } from './multiplyItems';
+import type { ProgressSeed } from './seedProgress';
+
+export interface Scenario {
+  /** Without it, there is no profile. */
+  createSeed?(catalog: Catalog, today: LocalDate): ProgressSeed;
+  /** Raw values, stored after the seed. */
+  storedValues?: Record<string, string>;
+  createServices?(): Partial<Services>;
+  createContent?(): ContentSources;
+}
+
+function createMutedServices(): Partial<Services> {
+  const audioPlayer = createFakeAudioPlayer();
+  audioPlayer.missingFiles.has = (file) => !file.startsWith('silence/');
+  return { audioPlayer };
+}
+
+export const SCENARIOS = {
+  firstLaunch: {},
+  newProfile: { createSeed: () => ({}) },
+  regular: { createSeed: createRegularSeed },
+  tenYears: { createSeed: (catalog, today) => createLongHistorySeed(catalog, today, 10) },
+  tenTimesItems: {
+    createSeed: createRegularSeed,
+    createContent: () => multiplyItems(bundledContent, 10),
+  },
+  nearPromotion: {
+    createSeed: (catalog, today) => ({
+      ...createRegularSeed(catalog, today),
+      profile: { xp: 2990 },
+    }),
+  },
+  nearGoal: { createSeed: (_, today) => ({ activeSeconds: { [today]: 299 } }) },
+  /** Clips are silent and last 20 ms, so that a drive ends in seconds. */
+  fastAudio: {
+    createSeed: createRegularSeed,
+    createServices: () => ({ audioPlayer: createFakeAudioPlayer({ clipDurationMs: 20 }) }),
+  },
+  missingAudio: { createSeed: createRegularSeed, createServices: createMutedServices },
+  notificationsDenied: {
+    createSeed: createRegularSeed,
+    createServices: () => ({ reminders: createFakeReminders('denied') }),
+  },
+  corruptData: { storedValues: { [DOCUMENTS.profile.key]: '{"id":' } },
+  newerVersion: { storedValues: { [DOCUMENTS.schemaVersion.key]: String(SCHEMA_VERSION + 1) } },
+} satisfies Record<string, Scenario>;
+
+export type ScenarioName = keyof typeof SCENARIOS;

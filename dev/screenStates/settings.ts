@@ -1,0 +1,3 @@
+import type { ScreenState } from './AppDriver';
+
+export const settingsStates: ScreenState[] = [];
