@@ -1,0 +1,37 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../src/App';
+import {
+  createTestRuntime,
+  killProcess,
+  type TestRuntime,
+  type TestRuntimeOptions,
+} from './createTestRuntime';
+
+export function renderApp(options?: TestRuntimeOptions) {
+  const runtime = createTestRuntime(options);
+  render(<App runtime={runtime} />);
+  return runtime;
+}
+
+/** Launches the app again on what `runtime` stored. */
+export function restartApp(runtime: TestRuntime) {
+  screen.unmount();
+  return renderApp(killProcess(runtime));
+}
+
+export function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+export function pressTab(name: string) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+}
+
+export function advanceTime(durationMs: number) {
+  act(() => jest.advanceTimersByTime(durationMs));
+}
+
+export function setForeground(runtime: TestRuntime, isForeground: boolean) {
+  act(() => runtime.services.lifecycle.setForeground(isForeground));
+}
