@@ -5,6 +5,8 @@ import { OUTPUT_DIRECTORY, type Platform, REACT_NATIVE_CLI, runNodeScript } from
 
 const HERMES_COMPILER_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_COMPILER_DIRECTORY}/hermesc`;
+/** As in both native builds, debug information goes to a source map instead of the bytecode. */
+const HERMES_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 
 export interface Bundle {
   platform: Platform;
@@ -40,7 +42,7 @@ export function buildBundle(platform: Platform): Bundle {
 /** Returns the path of the bytecode file. */
 export function compileBytecode({ codePath }: Bundle): string {
   const bytecodePath = `${codePath}.hbc`;
-  execFileSync(HERMES_COMPILER, ['-O', '-w', '-emit-binary', '-out', bytecodePath, codePath], {
+  execFileSync(HERMES_COMPILER, [...HERMES_FLAGS, '-out', bytecodePath, codePath], {
     stdio: 'inherit',
   });
   return bytecodePath;
