@@ -6,3 +6,8 @@ jest.mock(
 );
 
 setUpTests();
+
+afterEach(() => {
+  // Each test's runtime has its own active-time interval.
+  jest.clearAllTimers();
+});
