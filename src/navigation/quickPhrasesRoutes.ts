@@ -1,1 +1,7 @@
-export const quickPhrasesScreens = {};
+import { QuickPhrasesScreen } from '../screens/quickPhrases/QuickPhrasesScreen';
+import { SituationScreen } from '../screens/quickPhrases/SituationScreen';
+
+export const quickPhrasesScreens = {
+  QuickPhrases: QuickPhrasesScreen,
+  Situation: SituationScreen,
+};
