@@ -56,6 +56,9 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: path.join(PROJECT_ROOT, 'build/preview'),
     emptyOutDir: true,
-    rolldownOptions: { moduleTypes: MODULE_TYPES },
+    rolldownOptions: {
+      input: ['index.html', 'baseline.html'].map((page) => path.join(import.meta.dirname, page)),
+      moduleTypes: MODULE_TYPES,
+    },
   },
 }));

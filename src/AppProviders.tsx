@@ -1,0 +1,44 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SnackbarProvider } from './components/Snackbar';
+import type { Runtime } from './createRuntime';
+import { useLanguages } from './hooks/useLanguages';
+import { RuntimeContext } from './hooks/useRuntime';
+import { useSetting } from './hooks/useSetting';
+import { createI18n } from './i18n/createI18n';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+function PreferenceProviders({ children }: { children: ReactNode }): ReactElement {
+  const { base } = useLanguages();
+  const i18n = useMemo(() => createI18n(base), [base]);
+  const appearance = useSetting('appearance');
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider scheme={scheme} className="flex-1">
+        <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+        <SnackbarProvider>{children}</SnackbarProvider>
+      </ThemeProvider>
+    </I18nextProvider>
+  );
+}
+
+interface AppProvidersProps {
+  runtime: Runtime;
+  children: ReactNode;
+}
+
+export function AppProviders({ runtime, children }: AppProvidersProps): ReactElement {
+  return (
+    <RuntimeContext value={runtime}>
+      <SafeAreaProvider>
+        <PreferenceProviders>{children}</PreferenceProviders>
+      </SafeAreaProvider>
+    </RuntimeContext>
+  );
+}
