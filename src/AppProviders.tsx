@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,17 +6,20 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SnackbarProvider } from './components/Snackbar';
 import type { Runtime } from './createRuntime';
 import { useLanguages } from './hooks/useLanguages';
-import { RuntimeContext } from './hooks/useRuntime';
+import { RuntimeContext, useRuntime } from './hooks/useRuntime';
 import { useSetting } from './hooks/useSetting';
 import { createI18n } from './i18n/createI18n';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 function PreferenceProviders({ children }: { children: ReactNode }): ReactElement {
+  const { services } = useRuntime();
   const { base } = useLanguages();
   const i18n = useMemo(() => createI18n(base), [base]);
   const appearance = useSetting('appearance');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  useEffect(() => services.setNativeAppearance(appearance), [services, appearance]);
 
   return (
     <I18nextProvider i18n={i18n}>

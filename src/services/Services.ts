@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Language } from '../domain/language';
+import type { Appearance } from '../domain/preferences';
 import type { RandomSource } from '../domain/random';
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioPlayer } from './AudioPlayer';
@@ -42,5 +43,7 @@ export interface Services {
   /** A BCP 47 tag such as `es-DO`. */
   deviceLocale: string;
   hideSplashScreen(): void;
+  /** Applies to the system's own controls inside the app, such as the time picker. */
+  setNativeAppearance(appearance: Appearance): void;
   TimePicker: ComponentType<TimePickerProps>;
 }

@@ -1,5 +1,5 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
 
@@ -28,6 +28,8 @@ export function createNativeServices(): Services {
     // iOS reports Spanish only because Info.plist lists it in CFBundleLocalizations.
     deviceLocale: new Intl.DateTimeFormat().resolvedOptions().locale,
     hideSplashScreen: () => void BootSplash.hide({ fade: true }),
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
   };
 }
