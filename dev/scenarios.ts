@@ -24,6 +24,12 @@ function createMutedServices(): Partial<Services> {
   return { audioPlayer };
 }
 
+/** Home then offers American Life in both directions. */
+function createAmericanLifeSeed(catalog: Catalog, today: LocalDate): ProgressSeed {
+  const seed = createRegularSeed(catalog, today);
+  return { ...seed, profile: { ...seed.profile, showAmericanLife: true } };
+}
+
 export const SCENARIOS = {
   firstLaunch: {},
   newProfile: { createSeed: () => ({}) },
@@ -46,6 +52,11 @@ export const SCENARIOS = {
     createServices: () => ({ audioPlayer: createFakeAudioPlayer({ clipDurationMs: 20 }) }),
   },
   missingAudio: { createSeed: createRegularSeed, createServices: createMutedServices },
+  americanLife: { createSeed: createAmericanLifeSeed },
+  americanLifeMissingAudio: {
+    createSeed: createAmericanLifeSeed,
+    createServices: createMutedServices,
+  },
   notificationsDenied: {
     createSeed: createRegularSeed,
     createServices: () => ({ reminders: createFakeReminders('denied') }),

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Item } from '../domain/content';
-import { getLocalized } from '../domain/language';
+import { getLocalized, type LanguagePair } from '../domain/language';
 import { useLanguages } from '../hooks/useLanguages';
 import { ItemLink } from './ItemLink';
 import { PlayButton } from './PlayButton';
@@ -11,11 +11,14 @@ import { ThemedText } from './ThemedText';
 interface ItemRowProps {
   item: Item;
   leading?: ReactNode;
+  /** Replaces the languages of the learning direction. */
+  languages?: LanguagePair;
 }
 
 /** An item in the target language, with its translation and its audio. */
-export function ItemRow({ item, leading }: ItemRowProps): ReactElement {
-  const { base, target } = useLanguages();
+export function ItemRow({ item, leading, languages }: ItemRowProps): ReactElement {
+  const profileLanguages = useLanguages();
+  const { base, target } = languages ?? profileLanguages;
   return (
     <View className="flex-row items-center gap-3 py-2.5">
       {leading}

@@ -1,3 +1,43 @@
-export const en = {};
+export const en = {
+  title: 'American Life',
+  subtitle: 'What you need to know off the field.',
+  completedCount: '{{completed}} of {{total}} topics done',
+  upNext: 'Up next',
+  bestScore: 'Done · {{score}}/{{total}}',
+  readAloud: {
+    caption: 'ES',
+    play: 'Listen in Spanish: {{text}}',
+    stop: 'Stop reading: {{text}}',
+  },
+  checklist: 'What to bring',
+  checklistCount: '{{checked}} of {{total}}',
+  keyPhrases: 'Say it in English',
+  keyPhrasesHint: 'Tap a phrase to show it in large type.',
+  startCheck: 'Answer {{total}} questions',
+  grades: { perfect: 'You’ve got this', passed: 'Well done', failed: 'Worth another look' },
+  review: 'Keep in mind',
+  topics: 'Topics',
+  nextTopic: 'Next topic',
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  title: 'Vida en Estados Unidos',
+  subtitle: 'Lo que necesitas saber fuera del terreno.',
+  completedCount: '{{completed}} de {{total}} temas terminados',
+  upNext: 'Sigue este',
+  bestScore: 'Terminado · {{score}}/{{total}}',
+  readAloud: {
+    caption: 'ES',
+    play: 'Escuchar: {{text}}',
+    stop: 'Detener la lectura: {{text}}',
+  },
+  checklist: 'Qué llevar',
+  checklistCount: '{{checked}} de {{total}}',
+  keyPhrases: 'Dilo en inglés',
+  keyPhrasesHint: 'Toca una frase para mostrarla en letra grande.',
+  startCheck: 'Responder {{total}} preguntas',
+  grades: { perfect: '¡Lo tienes claro!', passed: '¡Bien hecho!', failed: 'Dale otro repaso' },
+  review: 'Para recordar',
+  topics: 'Temas',
+  nextTopic: 'Otro tema',
+};
