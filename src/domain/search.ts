@@ -1,0 +1,99 @@
+import type { Item } from './content';
+import {
+  type IndexedItem,
+  type IndexedText,
+  type ItemIndex,
+  type NoteIndex,
+  toLiteralText,
+} from './searchIndex';
+import { createTypoMatcher, isWithinOneTypo } from './searchTypos';
+import { normalizeText, removeLeadingArticle } from './text';
+
+/** In UTF-16 code units. Every item's text is shorter. */
+export const MAX_QUERY_LENGTH = 100;
+/** A shorter query matches only at the start of a word. */
+const MIN_SUBSTRING_LENGTH = 3;
+
+export type SearchResult =
+  | { status: 'blank' | 'tooLong' | 'notFound' }
+  /** `approximate`: nothing matches as typed, and `items` match with a typo corrected. */
+  | { status: 'found' | 'approximate'; items: Item[] };
+
+type Matcher = (entry: IndexedItem) => boolean;
+
+/** Orders the matching items by the first matcher that they pass, then words before phrases. */
+function rankItems(itemIndex: ItemIndex, matchers: readonly Matcher[]): Item[] {
+  const buckets = matchers.map((): Record<Item['kind'], Item[]> => ({ word: [], phrase: [] }));
+  for (const entry of itemIndex) {
+    const rank = matchers.findIndex((isMatch) => isMatch(entry));
+    if (rank !== -1) {
+      buckets[rank]?.[entry.item.kind].push(entry.item);
+    }
+  }
+  return buckets.flatMap(({ word, phrase }) => word.concat(phrase));
+}
+
+function containsAll(indexed: IndexedText | undefined, fragments: readonly string[]): boolean {
+  return indexed !== undefined && fragments.every((fragment) => indexed.text.includes(fragment));
+}
+
+function createDirectMatchers(queryKey: string, noteIndex: NoteIndex): Matcher[] {
+  const terms = queryKey.split(' ');
+  const wordStarts = terms.map((term) => ` ${term}`);
+  const fragments = queryKey.length >= MIN_SUBSTRING_LENGTH ? terms : wordStarts;
+  return [
+    ({ keys }) => keys.includes(queryKey),
+    ({ keys }) => keys.some((key) => key.startsWith(queryKey)),
+    (entry) => containsAll(entry, wordStarts),
+    ({ item }) => containsAll(noteIndex.get(item.id), fragments),
+    (entry) => containsAll(entry, fragments),
+  ];
+}
+
+function createApproximateMatchers(queryKey: string, noteIndex: NoteIndex): Matcher[] {
+  const typoMatchers = queryKey.split(' ').map(createTypoMatcher);
+
+  function hasAllTerms(indexed: IndexedText | undefined): boolean {
+    return indexed !== undefined && typoMatchers.every((isMatch) => indexed.words.some(isMatch));
+  }
+
+  return [
+    ({ keys }) => keys.some((key) => isWithinOneTypo(queryKey, key)),
+    hasAllTerms,
+    ({ item }) => hasAllTerms(noteIndex.get(item.id)),
+  ];
+}
+
+function createLiteralMatcher(literalQuery: string, noteIndex: NoteIndex): Matcher {
+  return ({ item }) => noteIndex.get(item.id)?.literalText.includes(literalQuery) ?? false;
+}
+
+/** Searches both languages, the alternatives and the notes, in at most two passes over the items. */
+export function searchItems(
+  query: string,
+  itemIndex: ItemIndex,
+  noteIndex: NoteIndex,
+): SearchResult {
+  if (query.length > MAX_QUERY_LENGTH) {
+    return { status: 'tooLong' };
+  }
+  const literalQuery = toLiteralText(query);
+  if (literalQuery === '') {
+    return { status: 'blank' };
+  }
+
+  function findMatches(status: 'found' | 'approximate', matchers: Matcher[]): SearchResult {
+    const items = rankItems(itemIndex, matchers);
+    return items.length > 0 ? { status, items } : { status: 'notFound' };
+  }
+
+  const queryKey = removeLeadingArticle(normalizeText(query));
+  // Normalization leaves nothing of a query that has only emoji and punctuation.
+  if (queryKey === '') {
+    return findMatches('found', [createLiteralMatcher(literalQuery, noteIndex)]);
+  }
+  const directResult = findMatches('found', createDirectMatchers(queryKey, noteIndex));
+  return directResult.status === 'found'
+    ? directResult
+    : findMatches('approximate', createApproximateMatchers(queryKey, noteIndex));
+}
