@@ -1,3 +1,119 @@
-export const en = {};
+export const en = {
+  mastered: '{{mastered, number}} of {{total, number}} mastered',
+  practiceCategory: 'Practice this category',
+  drive: 'Driving Mode',
+  listen: 'Listening',
+  browseCategories: 'Browse categories',
+  lists: {
+    itemCount_one: '{{count, number}} word or phrase',
+    itemCount_other: '{{count, number}} words and phrases',
+    fillNotice: 'A training session takes {{size}}, so we’ll add more from the same categories.',
+    starred: {
+      practice: 'Practice starred',
+      emptyTitle: 'No stars yet',
+      emptyMessage: 'Tap the star on any word or phrase, and it’ll be here when you need it.',
+    },
+    missed: {
+      practice: 'Practice missed',
+      emptyTitle: 'Clean scorecard',
+      emptyMessage: 'Anything you miss in a quiz or a game waits here until you get it right.',
+    },
+  },
+  note: {
+    add: 'Add note: {{text}}',
+    edit: 'Edit note: {{text}}',
+    label: 'Your note',
+    placeholder: 'Who says it, when to use it, how to remember it',
+    tooLong_one: '{{count, number}} character too many',
+    tooLong_other: '{{count, number}} characters too many',
+    counter: '{{length, number}} of {{max}} characters',
+    save: 'Save',
+    delete: 'Delete note',
+    discardQuestion: 'Discard your changes?',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  search: {
+    label: 'Search in English or Spanish',
+    placeholder: 'English or Spanish',
+    clear: 'Clear search',
+    loading: 'Searching',
+    found_one: '{{count, number}} result',
+    found_other: '{{count, number}} results',
+    approximate_one: 'No exact match. {{count, number}} is close.',
+    approximate_other: 'No exact match. {{count, number}} are close.',
+    blank: {
+      title: 'What do you need to say?',
+      message: 'Search every word, every phrase and your own notes. No accents needed.',
+    },
+    notFound: {
+      title: 'No matches',
+      message: 'Try a single word, or the other language.',
+    },
+    tooLong: {
+      title: 'That’s a long one',
+      message: 'Search takes up to {{max}} characters. Try a word or two.',
+    },
+    examples: { first: 'fastball', second: 'good job', third: 'shoulder' },
+  },
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  mastered: '{{mastered, number}} de {{total, number}} dominadas',
+  practiceCategory: 'Practicar esta categoría',
+  drive: 'Modo manejo',
+  listen: 'Afina el oído',
+  browseCategories: 'Ver las categorías',
+  lists: {
+    itemCount_one: '{{count, number}} palabra o frase',
+    itemCount_other: '{{count, number}} palabras y frases',
+    fillNotice: 'Un entrenamiento lleva {{size}}: lo completamos con otras de la misma categoría.',
+    starred: {
+      practice: 'Practicar favoritas',
+      emptyTitle: 'Aún no tienes favoritas',
+      emptyMessage: 'Toca la estrella de una palabra o frase y aquí la tendrás a mano.',
+    },
+    missed: {
+      practice: 'Practicar falladas',
+      emptyTitle: 'Cero errores',
+      emptyMessage: 'Lo que falles en una prueba o un juego te espera aquí hasta que lo aciertes.',
+    },
+  },
+  note: {
+    add: 'Agregar nota: {{text}}',
+    edit: 'Editar nota: {{text}}',
+    label: 'Tu nota',
+    placeholder: 'Quién lo dice, cuándo se usa, cómo recordarlo',
+    tooLong_one: 'Sobra {{count, number}} carácter',
+    tooLong_other: 'Sobran {{count, number}} caracteres',
+    counter: '{{length, number}} de {{max}} caracteres',
+    save: 'Guardar',
+    delete: 'Borrar nota',
+    discardQuestion: '¿Descartar los cambios?',
+    discard: 'Descartar',
+    keepEditing: 'Seguir editando',
+  },
+  search: {
+    label: 'Busca en español o inglés',
+    placeholder: 'Español o inglés',
+    clear: 'Borrar la búsqueda',
+    loading: 'Buscando',
+    found_one: '{{count, number}} resultado',
+    found_other: '{{count, number}} resultados',
+    approximate_one: 'Nada exacto, pero hay {{count, number}} parecido.',
+    approximate_other: 'Nada exacto, pero hay {{count, number}} parecidos.',
+    blank: {
+      title: '¿Qué quieres decir?',
+      message: 'Busca entre todas las palabras, las frases y tus notas. No hacen falta acentos.',
+    },
+    notFound: {
+      title: 'No encontramos nada',
+      message: 'Prueba con una sola palabra o en el otro idioma.',
+    },
+    tooLong: {
+      title: 'Eso es muy largo',
+      message: 'Puedes buscar hasta {{max}} caracteres. Prueba con una o dos palabras.',
+    },
+    examples: { first: 'recta', second: 'buen trabajo', third: 'hombro' },
+  },
+};

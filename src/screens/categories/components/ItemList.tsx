@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
+
+import { Divider } from '../../../components/Divider';
+import type { Item } from '../../../domain/content';
+import { SCREEN_PADDING } from '../../../theme/tokens';
+
+/** A batch renders without yielding, so a small one keeps taps and keystrokes responsive. */
+const BATCH_ROW_COUNT = 2;
+const BATCH_INTERVAL_MS = 16;
+const RENDERED_VIEWPORT_COUNT = 5;
+
+interface ItemListProps {
+  items: readonly Item[];
+  header: ReactElement;
+  /** Enough rows to fill a phone's screen. */
+  initialRowCount: number;
+  renderItem: ListRenderItem<Item>;
+}
+
+/** A virtualized list with hairlines. */
+export function ItemList({
+  items,
+  header,
+  initialRowCount,
+  renderItem,
+}: ItemListProps): ReactElement {
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ItemSeparatorComponent={Divider}
+      initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
+      updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
+      windowSize={RENDERED_VIEWPORT_COUNT}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: SCREEN_PADDING } });

@@ -1,0 +1,64 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, type ListRenderItemInfo, View } from 'react-native';
+
+import { ThemedText } from '../../../components/ThemedText';
+import type { Item } from '../../../domain/content';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { useSearchResult } from '../useSearchResult';
+import { ItemList } from './ItemList';
+import { SearchEmptyState } from './SearchEmptyState';
+import { SearchResultRow } from './SearchResultRow';
+
+const INITIAL_ROW_COUNT = 6;
+
+interface SearchResultsProps {
+  query: string;
+  onChangeQuery(query: string): void;
+}
+
+function renderResultRow({ item }: ListRenderItemInfo<Item>): ReactElement {
+  return <SearchResultRow item={item} />;
+}
+
+function ResultSummary({ text }: { text: string }): ReactElement {
+  useAnnouncement(text);
+  return (
+    <ThemedText variant="detailStrong" color="foregroundMuted" className="pt-3">
+      {text}
+    </ThemedText>
+  );
+}
+
+/** Memoized, so that the urgent render of a keystroke skips it. */
+export const SearchResults = memo(function SearchResults({
+  query,
+  onChangeQuery,
+}: SearchResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const result = useSearchResult(query);
+
+  if (result === null) {
+    return (
+      <View className="py-10">
+        <ActivityIndicator aria-label={t('browse.search.loading')} color={colors.primary} />
+      </View>
+    );
+  }
+  if (!('items' in result)) {
+    return <SearchEmptyState status={result.status} onChangeQuery={onChangeQuery} />;
+  }
+  const summary = t(`browse.search.${result.status}`, { count: result.items.length });
+  return (
+    <ItemList
+      // A new list for each query starts at its top, and with only the initial rows.
+      key={query}
+      items={result.items}
+      header={<ResultSummary text={summary} />}
+      initialRowCount={INITIAL_ROW_COUNT}
+      renderItem={renderResultRow}
+    />
+  );
+});
