@@ -1,0 +1,21 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton, pressTab } from './renderApp';
+
+/** These steps operate the English interface. */
+
+export function openPitching() {
+  pressTab('Categories');
+  pressButton(/^Pitching/);
+}
+
+export function getNoteField() {
+  return screen.getByPlaceholderText(/^Who says it/);
+}
+
+/** Opens the editor of "fastball", the first item of Pitching, and types `note`. */
+export function writeNote(note: string) {
+  openPitching();
+  pressButton(/^(Add|Edit) note: fastball$/);
+  fireEvent.changeText(getNoteField(), note);
+}
