@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../../../components/ActionButton';
+import { EmptyState } from '../../../components/EmptyState';
+import { MenuGroup } from '../../../components/MenuGroup';
+import { useRecentSessions } from '../useRecentSessions';
+import { ProgressSection } from './ProgressSection';
+import { SessionRow } from './SessionRow';
+
+export function RecentSessions(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const records = useRecentSessions();
+
+  if (records === null) {
+    return null;
+  }
+  return (
+    <ProgressSection title={t('progress.sessions.title')}>
+      {records.length === 0 ? (
+        <EmptyState
+          icon={ClipboardList}
+          title={t('progress.sessions.emptyTitle')}
+          message={t('progress.sessions.emptyMessage')}
+        >
+          <ActionButton
+            label={t('home.training.title')}
+            onPress={() => navigation.navigate('Training', { source: { type: 'review' } })}
+          />
+        </EmptyState>
+      ) : (
+        <MenuGroup>
+          {records.map((record) => (
+            <SessionRow key={record.id} record={record} />
+          ))}
+        </MenuGroup>
+      )}
+    </ProgressSection>
+  );
+}

@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CarFront from 'lucide-react-native/icons/car-front';
+import Diamond from 'lucide-react-native/icons/diamond';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Ear from 'lucide-react-native/icons/ear';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Target from 'lucide-react-native/icons/target';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ThemedIcon } from '../../../components/ThemedIcon';
+import { ThemedText } from '../../../components/ThemedText';
+import { getLocalized } from '../../../domain/language';
+import type { SessionType } from '../../../domain/xp';
+import { useLanguages } from '../../../hooks/useLanguages';
+import { useRuntime } from '../../../hooks/useRuntime';
+import type { SessionRecord } from '../../../store/schema';
+import { useDateFormatter } from '../useDateFormatter';
+
+const SESSION_FORMATS = {
+  training: { icon: Dumbbell, scoreUnit: 'answers' },
+  driving: { icon: CarFront, scoreUnit: 'phrases' },
+  streetball: { icon: Target, scoreUnit: 'hits' },
+  bases: { icon: Diamond, scoreUnit: 'runs' },
+  derby: { icon: Timer, scoreUnit: 'homeRuns' },
+  conversation: { icon: MessageCircle, scoreUnit: 'answers' },
+  life: { icon: Landmark, scoreUnit: 'answers' },
+  listening: { icon: Ear, scoreUnit: 'answers' },
+} as const satisfies Record<SessionType, { icon: LucideIcon; scoreUnit: string }>;
+
+export function SessionRow({ record }: { record: SessionRecord }): ReactElement {
+  const { t } = useTranslation();
+  const { catalog, services } = useRuntime();
+  const { base } = useLanguages();
+  const formatDate = useDateFormatter();
+  const { icon, scoreUnit } = SESSION_FORMATS[record.type];
+  // `getCategory` would throw for the id of a category that is no longer bundled.
+  const category = catalog.categories.find(({ id }) => id === record.categoryId);
+  const details = [
+    formatDate(services.clock.toLocalTime(Date.parse(record.endedAt)).date),
+    ...(category ? [getLocalized(category, 'name', base)] : []),
+    t(`progress.sessions.scores.${scoreUnit}`, { count: record.score }),
+  ];
+
+  return (
+    <View accessible className="flex-row items-center gap-4 py-3">
+      <ThemedIcon icon={icon} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <ThemedText variant="label" className="shrink">
+            {t(`progress.sessions.types.${record.type}`)}
+          </ThemedText>
+          <ThemedText variant="detailStrong" color="onRewardContainer">
+            {t('progress.sessions.xpEarned', { xp: record.xpEarned })}
+          </ThemedText>
+        </View>
+        <ThemedText variant="detail" color="foregroundMuted">
+          {details.join(' · ')}
+        </ThemedText>
+      </View>
+    </View>
+  );
+}
