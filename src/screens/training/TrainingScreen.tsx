@@ -2,10 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
+import { QuizSummary } from '../../components/result/QuizSummary';
 import type { StudySource } from '../../domain/studySource';
 import { DialogueStep } from './components/DialogueStep';
 import { QuizStep } from './components/QuizStep';
-import { TrainingSummary } from './components/TrainingSummary';
 import { VocabularyStep } from './components/VocabularyStep';
 import { useTrainingSession } from './useTrainingSession';
 
@@ -15,22 +15,17 @@ interface TrainingFlowProps {
 }
 
 function TrainingFlow({ source, onAgain }: TrainingFlowProps): ReactElement {
-  const { plan, stage, initialProgress, startStep, finishSession } = useTrainingSession(source);
+  const { plan, stage, startStep, finishSession } = useTrainingSession(source);
 
   if (stage.step === 'summary') {
     return (
-      <TrainingSummary
-        questions={plan.questions}
-        outcomes={stage.outcomes}
-        initialProgress={initialProgress}
-        onAgain={onAgain}
-      />
+      <QuizSummary sessionType="training" plan={plan} outcomes={stage.outcomes} onAgain={onAgain} />
     );
   }
   return (
     <>
       {stage.step === 'vocabulary' && (
-        <VocabularyStep cards={plan.cards} onFinish={() => startStep('dialogue')} />
+        <VocabularyStep cards={plan.items} onFinish={() => startStep('dialogue')} />
       )}
       {stage.step === 'dialogue' && (
         <DialogueStep dialogue={plan.dialogue} onFinish={() => startStep('quiz')} />

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import type { ProgressByItemId } from '../../domain/mastery';
 import { countCorrect } from '../../domain/quiz';
 import type { StudySource } from '../../domain/studySource';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -12,8 +11,6 @@ export type TrainingStage =
 export interface TrainingSession {
   plan: TrainingPlan;
   stage: TrainingStage;
-  /** The item progress when the session began. */
-  initialProgress: ProgressByItemId;
   startStep(step: 'dialogue' | 'quiz'): void;
   finishSession(outcomes: boolean[]): void;
 }
@@ -21,13 +18,11 @@ export interface TrainingSession {
 export function useTrainingSession(source: StudySource): TrainingSession {
   const runtime = useRuntime();
   const [plan] = useState(() => planTraining(source, runtime));
-  const [initialProgress] = useState(() => runtime.progress.state.getState().itemProgress);
   const [stage, setStage] = useState<TrainingStage>({ step: 'vocabulary' });
 
   return {
     plan,
     stage,
-    initialProgress,
     startStep(step) {
       runtime.clipPlayer.stopClip();
       setStage({ step });
