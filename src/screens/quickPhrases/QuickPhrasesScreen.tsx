@@ -21,16 +21,15 @@ export function QuickPhrasesScreen(): ReactElement {
   const { base } = useLanguages();
 
   return (
-    <ScreenLayout header={<ScreenHeader />} footer={<EssentialPhrases />} contentClassName="gap-5">
-      <ScreenTitle title={t('quickPhrases.title')} subtitle={t('quickPhrases.subtitle')} />
+    <ScreenLayout header={<ScreenHeader />} footer={<EssentialPhrases />} contentClassName="gap-3">
+      <ScreenTitle title={t('quickPhrases.title')} />
       <PainButton />
-      <MenuGroup title={t('quickPhrases.situations')}>
+      <MenuGroup>
         {situations.map((situation) => (
           <MenuItem
             key={situation.id}
             icon={getSituationIcon(situation.id)}
             title={getLocalized(situation, 'title', base)}
-            subtitle={getLocalized(situation, 'summary', base)}
             onPress={() => navigation.navigate('Situation', { situationId: situation.id })}
           />
         ))}
