@@ -1,3 +1,102 @@
-export const en = {};
+export const en = {
+  setup: {
+    title: 'Driving Mode',
+    subtitle: 'Start before you pull out. It keeps playing with the screen locked.',
+    list: 'List',
+    speed: 'Speed',
+    length: 'Length',
+    oneLesson: '1 lesson',
+    minutes: '{{minutes}} min',
+    lengthHint: 'A lesson takes about 5 minutes and earns {{xp}} XP.',
+    rounds: 'Four rounds, no taps',
+    start: 'Start',
+  },
+  rounds: {
+    round1: { title: 'Just listen', detail: 'English, then Spanish' },
+    round2: { title: 'Listen and repeat', detail: 'The Spanish, twice' },
+    round3: { title: 'Say it in the pause', detail: '4 seconds before the answer' },
+    round4: { title: 'Say it from memory', detail: '6 seconds, then the answer twice' },
+  },
+  round: 'Round',
+  roundPosition: 'Round {{round}} of {{total}}',
+  lessonPosition: '{{source}} · Lesson {{number}} of {{total}}',
+  pause: 'Pause',
+  resume: 'Resume',
+  skip: 'Skip',
+  end: 'End',
+  result: {
+    finished: { title: 'Safe at home', subtitle: 'Drive complete' },
+    stopped: { title: 'Good miles', subtitle: 'The lessons you finished are saved.' },
+    audioUnavailable: {
+      title: 'The audio cut out',
+      subtitle: 'The lessons you finished are saved.',
+    },
+    incomplete: {
+      title: 'Short trip',
+      subtitle: 'Listen through all four rounds to earn {{xp}} XP.',
+    },
+    lessons_one: 'Lesson',
+    lessons_other: 'Lessons',
+    heardCount: 'Phrases heard',
+    heardItems: 'What you heard',
+    showAll: 'Show all {{total}}',
+    again: 'Drive again',
+  },
+  unavailable: {
+    title: 'The audio won’t play',
+    message: 'We stopped the drive. Once you’re parked, close other audio apps and try again.',
+    retry: 'Try again',
+  },
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  setup: {
+    title: 'Modo manejo',
+    subtitle: 'Empieza antes de arrancar. Sigue sonando con la pantalla bloqueada.',
+    list: 'Lista',
+    speed: 'Velocidad',
+    length: 'Duración',
+    oneLesson: '1 lección',
+    minutes: '{{minutes}} min',
+    lengthHint: 'Cada lección dura unos 5 minutos y te da {{xp}} XP.',
+    rounds: 'Cuatro rondas, sin tocar nada',
+    start: 'Empezar',
+  },
+  rounds: {
+    round1: { title: 'Solo escucha', detail: 'En español y luego en inglés' },
+    round2: { title: 'Escucha y repite', detail: 'En inglés, dos veces' },
+    round3: { title: 'Dilo en la pausa', detail: '4 segundos antes de la respuesta' },
+    round4: { title: 'Dilo de memoria', detail: '6 segundos y la respuesta dos veces' },
+  },
+  round: 'Ronda',
+  roundPosition: 'Ronda {{round}} de {{total}}',
+  lessonPosition: '{{source}} · Lección {{number}} de {{total}}',
+  pause: 'Pausar',
+  resume: 'Seguir',
+  skip: 'Saltar',
+  end: 'Parar',
+  result: {
+    finished: { title: 'Llegaste quieto', subtitle: 'Completaste el viaje' },
+    stopped: { title: 'Buen viaje', subtitle: 'Las lecciones que terminaste ya se guardaron.' },
+    audioUnavailable: {
+      title: 'Se cortó el audio',
+      subtitle: 'Las lecciones que terminaste ya se guardaron.',
+    },
+    incomplete: {
+      title: 'Viaje corto',
+      subtitle: 'Escucha las cuatro rondas para ganar {{xp}} XP.',
+    },
+    lessons_one: 'Lección',
+    lessons_other: 'Lecciones',
+    heardCount: 'Frases oídas',
+    heardItems: 'Lo que escuchaste',
+    showAll: 'Ver las {{total}}',
+    again: 'Otro viaje',
+  },
+  unavailable: {
+    title: 'El audio no suena',
+    message:
+      'Paramos la lección. Cuando te estaciones, cierra otras aplicaciones de audio y prueba otra vez.',
+    retry: 'Reintentar',
+  },
+};
