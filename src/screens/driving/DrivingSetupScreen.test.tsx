@@ -1,0 +1,101 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { catalog, type TestRuntime } from '../../../test/createTestRuntime';
+import { advanceTracks, openDrivingSetup } from '../../../test/drivingSteps';
+import { pressButton, renderApp, restartApp } from '../../../test/renderApp';
+
+function pressRadio(name: string) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+}
+
+function openSituationSetup() {
+  pressButton(/^Quick Phrases/);
+  pressButton(/^Mound visit/);
+  pressButton('Drive');
+}
+
+/** Presses the start button and returns the first track that the player was given. */
+function startAndGetFirstTrack(app: TestRuntime, startLabel = 'Start') {
+  const playQueue = jest.spyOn(app.services.audioPlayer, 'playQueue');
+  pressButton(startLabel);
+  return playQueue.mock.calls[0]?.[0][0];
+}
+
+it('offers the current category', () => {
+  renderApp({ seed: { study: { lastPracticedCategoryId: 'pitching' } } });
+
+  openDrivingSetup();
+
+  expect(screen.getByRole('button', { name: 'Category: Pitching' })).toBeOnTheScreen();
+});
+
+it('drives the category that was picked', () => {
+  const app = renderApp();
+  openDrivingSetup();
+
+  pressButton(/^Category:/);
+  pressRadio('Pitching');
+  pressButton('Start');
+  advanceTracks(2);
+
+  const [firstItem] = catalog.getCategoryItems('pitching');
+  expect(app.services.audioPlayer.playedFiles).toContain(firstItem.audioEn);
+});
+
+it('plays at the speed that was picked', () => {
+  const app = renderApp();
+  openDrivingSetup();
+
+  pressRadio('1.25×');
+  pressButton('Start');
+
+  expect(app.services.audioPlayer.playedRates).toEqual([1.25]);
+});
+
+it('remembers the speed and the length after a restart', () => {
+  const app = renderApp();
+  openDrivingSetup();
+  pressRadio('0.75×');
+  pressRadio('30 min');
+
+  restartApp(app);
+  openDrivingSetup();
+
+  expect(screen.getByRole('radio', { name: '0.75×' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: '30 min' })).toBeChecked();
+});
+
+it('names a given list instead of offering categories', () => {
+  renderApp();
+
+  openSituationSetup();
+
+  expect(screen.getByText('Mound visit')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Category:/ })).toBeNull();
+});
+
+describe('the lock screen', () => {
+  it('shows the round and the category in the interface language', () => {
+    const app = renderApp({ seed: { profile: { direction: 'es_to_en' } } });
+    pressButton(/^Modo manejo/);
+
+    expect(startAndGetFirstTrack(app, 'Empezar')).toMatchObject({
+      title: 'Ronda 1 de 4 · Solo escucha',
+      subtitle: catalog.getCategory('first_words').nameEs,
+    });
+  });
+
+  it('counts the lessons of a long drive', () => {
+    const app = renderApp({ seed: { profile: { drivingLengthMinutes: 15 } } });
+    openDrivingSetup();
+
+    expect(startAndGetFirstTrack(app)?.subtitle).toBe('First Words · Lesson 1 of 3');
+  });
+
+  it('names a list', () => {
+    const app = renderApp();
+    openSituationSetup();
+
+    expect(startAndGetFirstTrack(app)?.subtitle).toBe('Mound visit');
+  });
+});
