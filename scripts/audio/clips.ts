@@ -1,6 +1,7 @@
 import type { Catalog } from '../../src/data/catalog';
 import type { AudioFile, Dialogue, EpisodeNode, Utterance } from '../../src/domain/content';
 import { listSilenceClips } from '../../src/domain/drivingPlanner';
+import { listPainSentences } from '../../src/domain/painReport';
 import {
   ANNOUNCEMENT_VOICES,
   COACH_VOICES,
@@ -68,6 +69,7 @@ export function listClips(catalog: Catalog): Clip[] {
   return [
     ...listUtteranceClips(catalog.items, ITEM_VOICES),
     ...listUtteranceClips(catalog.announcements, ANNOUNCEMENT_VOICES),
+    ...listUtteranceClips(listPainSentences(catalog.pain), ITEM_VOICES),
     ...catalog.dialogues.flatMap(listDialogueClips),
     ...episodeNodes.flatMap(listEpisodeNodeClips),
     ...lifeSections.map((section) => createSpeechClip(section.audioEs, section.bodyEs, MATEO)),

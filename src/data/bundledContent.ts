@@ -6,6 +6,7 @@ import { dialoguesByCategory } from './dialogues';
 import { episodes } from './episodes';
 import { itemsByCategory } from './items';
 import { lifeTopics } from './lifeTopics';
+import pain from './pain.json';
 import situations from './situations.json';
 
 export const bundledContent: ContentSources = {
@@ -17,4 +18,5 @@ export const bundledContent: ContentSources = {
   // TypeScript widens `speaker` in JSON to `string`; the content tests check its values.
   situations: situations as SituationSource[],
   announcements,
+  pain,
 };

@@ -1,5 +1,7 @@
 import {
   type Announcement,
+  type BilingualAudio,
+  type BodyRegion,
   type Category,
   type Dialogue,
   type Episode,
@@ -7,6 +9,8 @@ import {
   getClipFile,
   type Item,
   type LifeTopic,
+  type PainContent,
+  type PainSentence,
   type Situation,
 } from '../domain/content';
 import type {
@@ -15,8 +19,10 @@ import type {
   EpisodeSource,
   ItemSource,
   LifeTopicSource,
+  PainSource,
   SituationSource,
 } from '../domain/contentSources';
+import { listBodyRegions, listPainSentences } from '../domain/painReport';
 
 export interface ContentSources {
   categories: Category[];
@@ -26,6 +32,7 @@ export interface ContentSources {
   lifeTopics: LifeTopicSource[];
   situations: SituationSource[];
   announcements: AnnouncementSource[];
+  pain: PainSource;
 }
 
 /** The content, in teaching order. Each `get` method throws for an unknown id. */
@@ -37,6 +44,7 @@ export interface Catalog {
   lifeTopics: readonly LifeTopic[];
   situations: readonly Situation[];
   announcements: readonly Announcement[];
+  pain: PainContent;
   getCategory(categoryId: string): Category;
   getCategoryItems(categoryId: string): readonly Item[];
   getItem(itemId: string): Item;
@@ -44,6 +52,8 @@ export interface Catalog {
   getLifeTopic(topicId: string): LifeTopic;
   getSituation(situationId: string): Situation;
   getAnnouncement(announcementId: string): Announcement;
+  getBodyRegion(regionId: string): BodyRegion;
+  getPainSentence(sentenceId: string): PainSentence;
 }
 
 function createLookup<Entry extends { id: string }>(
@@ -91,6 +101,28 @@ function createLifeTopic(source: LifeTopicSource): LifeTopic {
   return { ...source, sections };
 }
 
+function addAudio<Source extends { id: string }>(source: Source): Source & BilingualAudio {
+  return { ...source, ...getBilingualAudio(source.id) };
+}
+
+function createPainContent(source: PainSource): PainContent {
+  return {
+    warning: addAudio(source.warning),
+    emergencies: source.emergencies.map(addAudio),
+    regionGroups: source.regionGroups.map((group) => ({
+      ...group,
+      regions: group.regions.map((region) => ({
+        ...region,
+        complaints: region.complaints.map(addAudio),
+      })),
+    })),
+    questions: source.questions.map((question) => ({
+      ...question,
+      answers: question.answers.map(addAudio),
+    })),
+  };
+}
+
 export function createCatalog(sources: ContentSources): Catalog {
   const { categories, situations } = sources;
   const itemGroups = categories.map(({ id }) => ({
@@ -103,10 +135,8 @@ export function createCatalog(sources: ContentSources): Catalog {
   );
   const episodes = sources.episodes.map(createEpisode);
   const lifeTopics = sources.lifeTopics.map(createLifeTopic);
-  const announcements = sources.announcements.map((announcement) => ({
-    ...announcement,
-    ...getBilingualAudio(announcement.id),
-  }));
+  const announcements = sources.announcements.map(addAudio);
+  const pain = createPainContent(sources.pain);
   const getItemGroup = createLookup('categoryId', itemGroups);
 
   return {
@@ -117,6 +147,7 @@ export function createCatalog(sources: ContentSources): Catalog {
     lifeTopics,
     situations,
     announcements,
+    pain,
     getCategory: createLookup('categoryId', categories),
     getCategoryItems: (categoryId) => getItemGroup(categoryId).items,
     getItem: createLookup('itemId', items),
@@ -124,5 +155,7 @@ export function createCatalog(sources: ContentSources): Catalog {
     getLifeTopic: createLookup('topicId', lifeTopics),
     getSituation: createLookup('situationId', situations),
     getAnnouncement: createLookup('announcementId', announcements),
+    getBodyRegion: createLookup('regionId', listBodyRegions(pain)),
+    getPainSentence: createLookup('sentenceId', listPainSentences(pain)),
   };
 }

@@ -1,9 +1,13 @@
 import type {
   AnnouncementSource,
+  BodyRegionSource,
   DialogueSource,
   EpisodeSource,
   ItemSource,
   LifeTopicSource,
+  PainOptionSource,
+  PainQuestionSource,
+  PainSentenceSource,
   SituationSource,
   Speaker,
 } from './contentSources';
@@ -66,6 +70,25 @@ export interface LifeTopic extends LifeTopicSource {
 export type Situation = SituationSource;
 
 export type Announcement = AnnouncementSource & BilingualAudio;
+
+export type PainSentence = PainSentenceSource & BilingualAudio;
+
+export type PainOption = PainOptionSource & BilingualAudio;
+
+export interface BodyRegion extends BodyRegionSource {
+  complaints: PainOption[];
+}
+
+export interface PainQuestion extends PainQuestionSource {
+  answers: PainOption[];
+}
+
+export interface PainContent {
+  warning: PainSentence;
+  emergencies: PainOption[];
+  regionGroups: { titleEn: string; titleEs: string; regions: BodyRegion[] }[];
+  questions: PainQuestion[];
+}
 
 export function getClipFile(language: Language, clipId: string): AudioFile {
   return `${language}/${clipId}.mp3`;

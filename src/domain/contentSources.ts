@@ -100,3 +100,44 @@ export interface AnnouncementSource {
   en: string;
   es: string;
 }
+
+/** One whole sentence of a pain report. The id starts with `pain_`. */
+export interface PainSentenceSource {
+  id: string;
+  en: string;
+  es: string;
+}
+
+/** A sentence, with the short label of the control that selects it. */
+export interface PainOptionSource extends PainSentenceSource {
+  labelEn: string;
+  labelEs: string;
+}
+
+export interface BodyRegionSource {
+  /** Left and right are the player's own. */
+  id: string;
+  nameEn: string;
+  nameEs: string;
+  /** The warning precedes the region's complaints. */
+  isUrgent?: boolean;
+  /** With more than one, the user is asked where in the region it hurts. */
+  complaints: PainOptionSource[];
+}
+
+export interface PainQuestionSource {
+  id: string;
+  titleEn: string;
+  titleEs: string;
+  allowsMultiple: boolean;
+  answers: PainOptionSource[];
+}
+
+/** `pain.json`. */
+export interface PainSource {
+  warning: PainSentenceSource;
+  /** Complaints that follow the warning and have no questions. */
+  emergencies: PainOptionSource[];
+  regionGroups: { titleEn: string; titleEs: string; regions: BodyRegionSource[] }[];
+  questions: PainQuestionSource[];
+}
