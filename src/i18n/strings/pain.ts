@@ -1,3 +1,33 @@
-export const en = {};
+export const en = {
+  title: 'Where does it hurt?',
+  viewLabel: 'View',
+  views: { front: 'Front', back: 'Back', list: 'List' },
+  sides: { left: 'Left', right: 'Right' },
+  emergency: { title: 'Emergency', summary: 'Head, chest, breathing or heat' },
+  locationTitle: '{{region}}: where?',
+  detailsTitle: 'Add details',
+  detailsHint: 'Answer only what you want.',
+  scale: { min: '0 · No pain', max: '10 · The worst' },
+  sayInEnglish: 'Say it in English',
+  reportTitle: 'Show the trainer',
+  playIn: { en: 'In English', es: 'In Spanish' },
+  stop: 'Stop',
+  disclaimer: 'This isn’t a diagnosis. Nothing is saved.',
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  title: '¿Dónde te duele?',
+  viewLabel: 'Vista',
+  views: { front: 'De frente', back: 'De espaldas', list: 'Lista' },
+  sides: { left: 'Izquierda', right: 'Derecha' },
+  emergency: { title: 'Emergencia', summary: 'Cabeza, pecho, respiración, calor' },
+  locationTitle: '{{region}}: ¿dónde?',
+  detailsTitle: 'Agrega detalles',
+  detailsHint: 'Contesta solo lo que quieras.',
+  scale: { min: '0 · Nada', max: '10 · Insoportable' },
+  sayInEnglish: 'Decirlo en inglés',
+  reportTitle: 'Para el terapeuta',
+  playIn: { en: 'En inglés', es: 'En español' },
+  stop: 'Detener',
+  disclaimer: 'No es un diagnóstico. No se guarda nada.',
+};

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ThemedText } from '../../../components/ThemedText';
+import { TEXT_SIZES } from '../../../theme/tokens';
+
+interface PainHeaderProps {
+  title: string;
+  /** An action after the title. */
+  children?: ReactNode;
+}
+
+/** The title shares the back button's row, which leaves the screen's height to the content. */
+export function PainHeader({ title, children }: PainHeaderProps): ReactElement {
+  return (
+    <ScreenHeader>
+      <ThemedText
+        variant="heading"
+        role="heading"
+        maxFontSizeMultiplier={TEXT_SIZES.compact.maxScale}
+        className="flex-1"
+      >
+        {title}
+      </ThemedText>
+      {children}
+    </ScreenHeader>
+  );
+}
