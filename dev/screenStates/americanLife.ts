@@ -18,8 +18,7 @@ export async function openLesson(app: AppDriver): Promise<void> {
 
 export async function startCheck(app: AppDriver): Promise<void> {
   await openLesson(app);
-  const total = getFirstTopic(app).questions.length;
-  await app.pressControl(app.t('americanLife.startCheck', { total }));
+  await app.pressControl(app.t('americanLife.startCheck'));
 }
 
 export async function answerCheckQuestion(

@@ -21,7 +21,7 @@ function openLesson() {
 
 function startCheck() {
   const app = openLesson();
-  pressButton('Answer 5 questions');
+  pressButton('Test yourself');
   return app;
 }
 

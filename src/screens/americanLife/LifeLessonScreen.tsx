@@ -33,7 +33,7 @@ export function LifeLessonScreen({ route }: StaticScreenProps<{ topicId: string 
       footer={
         <ScreenFooter className="border-t border-outline">
           <ActionButton
-            label={t('americanLife.startCheck', { total: topic.questions.length })}
+            label={t('americanLife.startCheck')}
             onPress={() => navigation.navigate('LifeCheck', { topicId })}
           />
         </ScreenFooter>

@@ -14,7 +14,7 @@ import { useLanguages } from '../../../hooks/useLanguages';
 import { TopicIllustration } from '../art/TopicIllustration';
 import { useNextTopic } from '../useNextTopic';
 
-const ILLUSTRATION_SIZE = 112;
+const ILLUSTRATION_SIZE = 104;
 
 interface CheckResultProps {
   topic: LifeTopic;

@@ -1,4 +1,4 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import type { ReactElement } from 'react';
@@ -13,7 +13,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 
 const STATUSES = {
   idle: { icon: Volume2, color: 'foreground', labelKey: 'americanLife.readAloud.play' },
-  playing: { icon: CircleStop, color: 'primary', labelKey: 'americanLife.readAloud.stop' },
+  playing: { icon: Square, color: 'primary', labelKey: 'americanLife.readAloud.stop' },
   failed: { icon: VolumeOff, color: 'foregroundMuted', labelKey: 'common.audio.unavailable' },
 } as const;
 
@@ -37,7 +37,7 @@ export function ReadAloudButton({ file, title }: ReadAloudButtonProps): ReactEle
       onPress={isPlaying ? clipPlayer.stopClip : playClip}
       className={`min-h-12 flex-row items-center gap-1.5 rounded-control px-3 ${isPlaying ? 'bg-primary-container' : 'bg-muted-background'}`}
     >
-      <ThemedIcon icon={icon} color={color} size={20} />
+      <ThemedIcon icon={icon} color={color} fill={isPlaying ? color : undefined} size={20} />
       <ThemedText variant="compact" color={color}>
         {t('americanLife.readAloud.caption')}
       </ThemedText>
