@@ -1,1 +1,4 @@
-export const conversationScreens = {};
+import { ConversationScreen } from '../screens/conversation/ConversationScreen';
+import { EpisodesScreen } from '../screens/conversation/EpisodesScreen';
+
+export const conversationScreens = { Episodes: EpisodesScreen, Conversation: ConversationScreen };
