@@ -2,9 +2,10 @@ import { getElement } from '../../src/domain/arrays';
 import type { PainOption } from '../../src/domain/content';
 import { getLocalized } from '../../src/domain/language';
 import type { AppDriver, ScreenState } from './AppDriver';
+import { openQuickPhrases } from './quickPhrases';
 
 export async function openPain(app: AppDriver): Promise<void> {
-  await app.pressControl(app.t('home.quickPhrases.title'));
+  await openQuickPhrases(app);
   await app.pressControl(app.t('quickPhrases.painTitle'));
 }
 
