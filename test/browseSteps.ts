@@ -10,7 +10,7 @@ export function openPitching() {
 }
 
 export function getNoteField() {
-  return screen.getByPlaceholderText(/^Who says it/);
+  return screen.getByPlaceholderText('A tip to remember it by');
 }
 
 /** Opens the editor of "fastball", the first item of Pitching, and types `note`. */

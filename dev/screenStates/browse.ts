@@ -8,7 +8,8 @@ import type { AppDriver, ScreenState } from './AppDriver';
 
 const CATEGORY_ID = 'pitching';
 const ITEM_ID = 'pitching_fastball';
-const NOTE = 'Ramírez, 97 mph ⚾ ';
+const NOTE = 'Ramírez, bullpen 3:00, 97 mph. ';
+const SCROLL_DISTANCE = 600;
 
 export async function openCategories(app: AppDriver): Promise<void> {
   await app.pressControl(app.t('common.tabs.categories'), 'tab');
@@ -68,6 +69,15 @@ export const browseStates: ScreenState[] = [
       await getItemControl(app, 'common.audio.play').click();
     },
   },
+  {
+    name: 'category-detail-scrolled',
+    scenario: 'regular',
+    async reach(app) {
+      await openCategory(app);
+      await getItemControl(app, 'browse.note.add').hover();
+      await app.page.mouse.wheel(0, SCROLL_DISTANCE);
+    },
+  },
   { name: 'note-empty', scenario: 'regular', reach: (app) => writeNote(app, '') },
   {
     name: 'note-too-long',
@@ -83,7 +93,7 @@ export const browseStates: ScreenState[] = [
     },
   },
   { name: 'search', scenario: 'regular', reach: openSearch },
-  { name: 'search-results', scenario: 'regular', reach: (app) => searchFor(app, 'cambio') },
+  { name: 'search-results', scenario: 'regular', reach: (app) => searchFor(app, 'change') },
   { name: 'search-typo', scenario: 'regular', reach: (app) => searchFor(app, 'fsatball') },
   { name: 'search-no-results', scenario: 'regular', reach: (app) => searchFor(app, 'touchdown') },
   {

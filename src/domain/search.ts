@@ -1,4 +1,5 @@
 import type { Item } from './content';
+import { getLocalized, LANGUAGES } from './language';
 import {
   type IndexedItem,
   type IndexedText,
@@ -20,6 +21,10 @@ export type SearchResult =
   | { status: 'found' | 'approximate'; items: Item[] };
 
 type Matcher = (entry: IndexedItem) => boolean;
+
+function toSearchKey(text: string): string {
+  return removeLeadingArticle(normalizeText(text));
+}
 
 /** Orders the matching items by the first matcher that they pass, then words before phrases. */
 function rankItems(itemIndex: ItemIndex, matchers: readonly Matcher[]): Item[] {
@@ -87,7 +92,7 @@ export function searchItems(
     return items.length > 0 ? { status, items } : { status: 'notFound' };
   }
 
-  const queryKey = removeLeadingArticle(normalizeText(query));
+  const queryKey = toSearchKey(query);
   // Normalization leaves nothing of a query that has only emoji and punctuation.
   if (queryKey === '') {
     return findMatches('found', [createLiteralMatcher(literalQuery, noteIndex)]);
@@ -96,4 +101,23 @@ export function searchItems(
   return directResult.status === 'found'
     ? directResult
     : findMatches('approximate', createApproximateMatchers(queryKey, noteIndex));
+}
+
+/** Returns the alternative that explains why `query` found `item`, unless its own texts do. */
+export function findMatchingAlternative(query: string, item: Item): string | undefined {
+  const terms = toSearchKey(query).split(' ');
+
+  function containsTerms(text: string): boolean {
+    const words = normalizeText(text).split(' ');
+    return terms.every(
+      (term) => words.some((word) => word.includes(term)) || words.some(createTypoMatcher(term)),
+    );
+  }
+
+  if (LANGUAGES.some((language) => containsTerms(item[language]))) {
+    return undefined;
+  }
+  return LANGUAGES.flatMap((language) => getLocalized(item, 'alternatives', language) ?? []).find(
+    containsTerms,
+  );
 }

@@ -1,8 +1,6 @@
 export const en = {
   mastered: '{{mastered, number}} of {{total, number}} mastered',
   practiceCategory: 'Practice this category',
-  drive: 'Driving Mode',
-  listen: 'Listening',
   browseCategories: 'Browse categories',
   lists: {
     itemCount_one: '{{count, number}} word or phrase',
@@ -23,7 +21,7 @@ export const en = {
     add: 'Add note: {{text}}',
     edit: 'Edit note: {{text}}',
     label: 'Your note',
-    placeholder: 'Who says it, when to use it, how to remember it',
+    placeholder: 'A tip to remember it by',
     tooLong_one: '{{count, number}} character too many',
     tooLong_other: '{{count, number}} characters too many',
     counter: '{{length, number}} of {{max}} characters',
@@ -31,11 +29,10 @@ export const en = {
     delete: 'Delete note',
     discardQuestion: 'Discard your changes?',
     discard: 'Discard',
-    keepEditing: 'Keep editing',
+    keep: 'Keep',
   },
   search: {
     label: 'Search in English or Spanish',
-    placeholder: 'English or Spanish',
     clear: 'Clear search',
     loading: 'Searching',
     found_one: '{{count, number}} result',
@@ -44,7 +41,7 @@ export const en = {
     approximate_other: 'No exact match. {{count, number}} are close.',
     blank: {
       title: 'What do you need to say?',
-      message: 'Search every word, every phrase and your own notes. No accents needed.',
+      message: 'Type in English or Spanish, no accents needed. Your notes count too.',
     },
     notFound: {
       title: 'No matches',
@@ -61,8 +58,6 @@ export const en = {
 export const es: typeof en = {
   mastered: '{{mastered, number}} de {{total, number}} dominadas',
   practiceCategory: 'Practicar esta categoría',
-  drive: 'Modo manejo',
-  listen: 'Afina el oído',
   browseCategories: 'Ver las categorías',
   lists: {
     itemCount_one: '{{count, number}} palabra o frase',
@@ -83,7 +78,7 @@ export const es: typeof en = {
     add: 'Agregar nota: {{text}}',
     edit: 'Editar nota: {{text}}',
     label: 'Tu nota',
-    placeholder: 'Quién lo dice, cuándo se usa, cómo recordarlo',
+    placeholder: 'Un truco para recordarlo',
     tooLong_one: 'Sobra {{count, number}} carácter',
     tooLong_other: 'Sobran {{count, number}} caracteres',
     counter: '{{length, number}} de {{max}} caracteres',
@@ -91,11 +86,10 @@ export const es: typeof en = {
     delete: 'Borrar nota',
     discardQuestion: '¿Descartar los cambios?',
     discard: 'Descartar',
-    keepEditing: 'Seguir editando',
+    keep: 'Conservar',
   },
   search: {
     label: 'Busca en español o inglés',
-    placeholder: 'Español o inglés',
     clear: 'Borrar la búsqueda',
     loading: 'Buscando',
     found_one: '{{count, number}} resultado',
@@ -104,7 +98,7 @@ export const es: typeof en = {
     approximate_other: 'Nada exacto, pero hay {{count, number}} parecidos.',
     blank: {
       title: '¿Qué quieres decir?',
-      message: 'Busca entre todas las palabras, las frases y tus notas. No hacen falta acentos.',
+      message: 'Escribe en español o inglés, con o sin acentos. También buscamos en tus notas.',
     },
     notFound: {
       title: 'No encontramos nada',

@@ -43,6 +43,14 @@ it('says that matches with a typo are not exact', () => {
   expect(screen.getByText('la recta')).toBeOnTheScreen();
 });
 
+it('shows the alternative that matches', () => {
+  renderApp();
+
+  searchFor('heater');
+
+  expect(screen.getByText('Also said: heater')).toBeOnTheScreen();
+});
+
 it('shows the note that matches', () => {
   renderApp({ seed: { notes: { pitching_changeup: 'Ramírez 🔥' } } });
 

@@ -47,7 +47,7 @@ export function StudyListScreen({
           <ScreenTitle title={title} subtitle={t('browse.lists.itemCount', { count: itemCount })} />
           {/* It depends on the rows, so that removing a star does not move them under the finger. */}
           {displayedItems.length < SESSION_ITEM_COUNT && (
-            <ThemedText variant="detail">
+            <ThemedText variant="detail" color="foregroundMuted">
               {t('browse.lists.fillNotice', { size: SESSION_ITEM_COUNT })}
             </ThemedText>
           )}

@@ -11,7 +11,7 @@ interface DiscardPromptProps {
   onDiscard(): void;
 }
 
-/** Keep editing takes the position of Cancel, so that a double tap on Cancel discards nothing. */
+/** Replaces the editor's buttons, so that the draft stays in view during the question. */
 export function DiscardPrompt({ onKeepEditing, onDiscard }: DiscardPromptProps): ReactElement {
   const { t } = useTranslation();
   const question = t('browse.note.discardQuestion');
@@ -24,7 +24,7 @@ export function DiscardPrompt({ onKeepEditing, onDiscard }: DiscardPromptProps):
         <ActionButton
           isInRow
           variant="secondary"
-          label={t('browse.note.keepEditing')}
+          label={t('browse.note.keep')}
           onPress={onKeepEditing}
         />
         <ActionButton

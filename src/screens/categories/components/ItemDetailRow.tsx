@@ -32,16 +32,18 @@ export const ItemDetailRow = memo(function ItemDetailRow({
 
   return (
     <View className="gap-2 py-3">
-      <View className="flex-row items-start gap-3">
+      <View className="flex-row">
         <ItemLink item={item}>
-          <ThemedText variant="detail" color="foregroundMuted">
-            {item[base]}
-          </ThemedText>
+          <View className="flex-row items-center gap-3">
+            <ThemedText variant="detail" color="foregroundMuted" className="flex-1">
+              {item[base]}
+            </ThemedText>
+            <DialectBadge dialect={item.dialect} />
+          </View>
           <ThemedText variant="heading" language={target}>
             {item[target]}
           </ThemedText>
         </ItemLink>
-        <DialectBadge dialect={item.dialect} />
       </View>
       <ItemRemarks item={item} />
       {note !== undefined && <NoteText note={note} />}

@@ -16,6 +16,7 @@ interface ItemListProps {
   /** Enough rows to fill a phone's screen. */
   initialRowCount: number;
   renderItem: ListRenderItem<Item>;
+  onScroll?(offsetY: number): void;
 }
 
 /** A virtualized list with hairlines. */
@@ -24,6 +25,7 @@ export function ItemList({
   header,
   initialRowCount,
   renderItem,
+  onScroll,
 }: ItemListProps): ReactElement {
   return (
     <FlatList
@@ -35,6 +37,7 @@ export function ItemList({
       maxToRenderPerBatch={BATCH_ROW_COUNT}
       updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
       windowSize={RENDERED_VIEWPORT_COUNT}
+      onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -59,12 +59,12 @@ it.each([
   expect(getNoteField()).toHaveDisplayValue('Draft');
 });
 
-it('saves the draft after Keep editing', () => {
+it('saves the draft after Keep', () => {
   const app = renderApp();
   writeNote('Draft');
   pressButton('Cancel');
 
-  pressButton('Keep editing');
+  pressButton('Keep');
   pressButton('Save');
 
   expect(app.getState().notes).toEqual({ pitching_fastball: 'Draft' });

@@ -31,7 +31,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
         // The keyboard would correct words of the other language.
         autoCorrect={false}
         label={t('browse.search.label')}
-        placeholder={t('browse.search.placeholder')}
+        placeholder={t('home.search')}
         value={query}
         onChangeText={onChangeQuery}
         className="pr-12"

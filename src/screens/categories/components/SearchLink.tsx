@@ -17,7 +17,7 @@ export function SearchLink(): ReactElement {
       className="min-h-12 flex-row items-center gap-3 rounded-control bg-muted-background px-3 py-2"
     >
       <ThemedIcon icon={Search} size={20} />
-      <ThemedText color="foregroundMuted" className="flex-1">
+      <ThemedText color="foregroundMuted" numberOfLines={1} className="flex-1">
         {t('browse.search.label')}
       </ThemedText>
     </BasePressable>

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, type ListRenderItemInfo, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { ThemedText } from '../../../components/ThemedText';
-import type { Item } from '../../../domain/content';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useSearchResult } from '../useSearchResult';
@@ -11,15 +10,11 @@ import { ItemList } from './ItemList';
 import { SearchEmptyState } from './SearchEmptyState';
 import { SearchResultRow } from './SearchResultRow';
 
-const INITIAL_ROW_COUNT = 6;
+const INITIAL_ROW_COUNT = 7;
 
 interface SearchResultsProps {
   query: string;
   onChangeQuery(query: string): void;
-}
-
-function renderResultRow({ item }: ListRenderItemInfo<Item>): ReactElement {
-  return <SearchResultRow item={item} />;
 }
 
 function ResultSummary({ text }: { text: string }): ReactElement {
@@ -58,7 +53,7 @@ export const SearchResults = memo(function SearchResults({
       items={result.items}
       header={<ResultSummary text={summary} />}
       initialRowCount={INITIAL_ROW_COUNT}
-      renderItem={renderResultRow}
+      renderItem={({ item }) => <SearchResultRow item={item} query={query} />}
     />
   );
 });

@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import CarFront from 'lucide-react-native/icons/car-front';
-import Ear from 'lucide-react-native/icons/ear';
 import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type ListRenderItem, View } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScreenLayout } from '../../../components/ScreenLayout';
+import { ThemedText } from '../../../components/ThemedText';
 import type { Item } from '../../../domain/content';
 import type { StudySource } from '../../../domain/studySource';
-import { Chip } from './Chip';
+import { useSourceName } from '../../../hooks/useSourceName';
 import { ItemDetailRow } from './ItemDetailRow';
 import { ItemList } from './ItemList';
 import { NoteEditor } from './NoteEditor';
+import { PracticeChips } from './PracticeChips';
 
 const INITIAL_ROW_COUNT = 4;
+/** The scroll offset at which the heading's title has left the screen. */
+const TITLE_SCROLL_OFFSET = 40;
 
 interface SourceLayoutProps {
   source: StudySource;
@@ -34,8 +35,9 @@ export function SourceLayout({
   practiceLabel,
   isPracticeDisabled = false,
 }: SourceLayoutProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
+  const name = useSourceName(source);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
   // The first frame has no rows. They render while the screen slides in.
   const deferredItems = useDeferredValue(items, []);
   // The editor is outside the list, which may unmount a row and would take the draft with it.
@@ -48,7 +50,17 @@ export function SourceLayout({
   return (
     <ScreenLayout
       isScrollable={false}
-      header={<ScreenHeader />}
+      header={
+        <View className={`border-b ${isTitleHidden ? 'border-outline' : 'border-transparent'}`}>
+          <ScreenHeader>
+            {isTitleHidden && (
+              <ThemedText variant="label" numberOfLines={1} className="flex-1 pr-3">
+                {name}
+              </ThemedText>
+            )}
+          </ScreenHeader>
+        </View>
+      }
       footer={
         <ScreenFooter className="border-t border-outline">
           <ActionButton
@@ -63,23 +75,11 @@ export function SourceLayout({
         items={deferredItems}
         initialRowCount={INITIAL_ROW_COUNT}
         renderItem={renderItem}
+        onScroll={(offsetY) => setIsTitleHidden(offsetY > TITLE_SCROLL_OFFSET)}
         header={
           <View className="gap-3 pb-2">
             {heading}
-            <View className="flex-row flex-wrap gap-2">
-              <Chip
-                icon={CarFront}
-                label={t('browse.drive')}
-                disabled={isPracticeDisabled}
-                onPress={() => navigation.navigate('DrivingSetup', { source })}
-              />
-              <Chip
-                icon={Ear}
-                label={t('browse.listen')}
-                disabled={isPracticeDisabled}
-                onPress={() => navigation.navigate('Listening', { source })}
-              />
-            </View>
+            <PracticeChips source={source} disabled={isPracticeDisabled} />
           </View>
         }
       />
