@@ -25,7 +25,13 @@ export const en = {
     schedulingFailed: 'We couldn’t update your reminders on this phone.',
     retry: 'Try again',
   },
-  appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  appearance: {
+    title: 'Appearance',
+    subtitle: 'Day game or night game',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
   crashReports: { title: 'Crash reports', subtitle: 'This version sends nothing, on or off' },
   reset: { title: 'Reset all progress', subtitle: 'Erases your streak, XP, stars and notes' },
   about: {
@@ -58,7 +64,7 @@ export const en = {
       fonts: {
         title: 'Fonts',
         credit:
-          'Pretendard, by Kil Hyung-jin, and Barlow Condensed, by the Barlow Project Authors. SIL Open Font License 1.1.',
+          'Pretendard, by Kil Hyung-jin, and Barlow Condensed, by the Barlow Project Authors. SIL Open Font License.',
       },
     },
   },
@@ -82,7 +88,7 @@ export const es: typeof en = {
   },
   reminder: {
     title: 'Recordatorio diario',
-    subtitle: 'Solo si aún no has cumplido tu meta',
+    subtitle: 'Solo si te falta la meta del día',
     time: 'Hora del aviso',
     permissionDenied:
       'Doble Play no tiene permiso para enviarte notificaciones. Actívalas en los ajustes del teléfono y vuelve a encender el recordatorio.',
@@ -91,7 +97,13 @@ export const es: typeof en = {
     schedulingFailed: 'No pudimos actualizar tus recordatorios en este teléfono.',
     retry: 'Reintentar',
   },
-  appearance: { title: 'Apariencia', system: 'Automática', light: 'Clara', dark: 'Oscura' },
+  appearance: {
+    title: 'Apariencia',
+    subtitle: 'Juego de día o de noche',
+    system: 'Automática',
+    light: 'Clara',
+    dark: 'Oscura',
+  },
   crashReports: {
     title: 'Informes de fallos',
     subtitle: 'Esta versión no envía nada, aunque los actives',

@@ -11,16 +11,16 @@ import { Statistics } from './components/Statistics';
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
-  // False in the first render only, so that the tab paints before the lower sections mount.
-  const showsLowerSections = useDeferredValue(true, false);
+  // False in the first render only, so that the tab paints before the long sections mount.
+  const showsSections = useDeferredValue(true, false);
 
   return (
     <ScreenLayout isTab contentClassName="gap-5 pt-4">
       <ScreenTitle title={t('common.tabs.progress')} />
       <Statistics />
-      <GoalCalendar />
-      {showsLowerSections && (
+      {showsSections && (
         <>
+          <GoalCalendar />
           <LongestStreak />
           <RankLadder />
           <RecentSessions />

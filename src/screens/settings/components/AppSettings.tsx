@@ -19,6 +19,7 @@ export function AppSettings(): ReactElement {
     <MenuGroup title={t('settings.groups.app')}>
       <SegmentedItem
         label={t('settings.appearance.title')}
+        subtitle={t('settings.appearance.subtitle')}
         options={APPEARANCES}
         value={appearance}
         getOptionLabel={(option) => t(`settings.appearance.${option}`)}

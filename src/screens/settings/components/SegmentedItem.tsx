@@ -6,7 +6,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 
 type SegmentedItemProps<Value extends string | number> = ComponentProps<
   typeof SegmentedControl<Value>
-> & { subtitle?: string };
+> & { subtitle: string };
 
 /** A row with its options below the label. */
 export function SegmentedItem<Value extends string | number>({
