@@ -5,7 +5,7 @@ export const en = {
   lists: {
     itemCount_one: '{{count, number}} word or phrase',
     itemCount_other: '{{count, number}} words and phrases',
-    fillNotice: 'A training session takes {{size}}, so we’ll add more from the same categories.',
+    fillNotice: 'Practice takes {{size}} at a time, so we’ll add more from the same categories.',
     starred: {
       practice: 'Practice starred',
       emptyTitle: 'No stars yet',
@@ -62,7 +62,7 @@ export const es: typeof en = {
   lists: {
     itemCount_one: '{{count, number}} palabra o frase',
     itemCount_other: '{{count, number}} palabras y frases',
-    fillNotice: 'Un entrenamiento lleva {{size}}: lo completamos con otras de la misma categoría.',
+    fillNotice: 'Cada práctica lleva {{size}}: la completamos con otras de las mismas categorías.',
     starred: {
       practice: 'Practicar favoritas',
       emptyTitle: 'Aún no tienes favoritas',

@@ -36,13 +36,13 @@ it.each([
 it('says that a list of 7 is filled up', () => {
   openStarredList(7);
 
-  expect(screen.getByText(/^A training session takes 8/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Practice takes 8/)).toBeOnTheScreen();
 });
 
 it('does not mention filling for a list of 8', () => {
   openStarredList(8);
 
-  expect(screen.queryByText(/^A training session takes 8/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/^Practice takes 8/)).not.toBeOnTheScreen();
 });
 
 it('trains 8 cards from a list of 1', () => {
