@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  finishFeedback,
+  readPromptItem,
+  startGame,
+  submitTypedAnswer,
+} from '../../../test/gameSteps';
+import { advanceTime, pressButton, renderApp, setForeground } from '../../../test/renderApp';
+
+function renderTypedDerby() {
+  const app = renderApp();
+  startGame('Derby', 'Type');
+  return app;
+}
+
+it('counts only unpaused time on the clock', () => {
+  const app = renderApp();
+  startGame('Derby');
+  advanceTime(3000);
+  setForeground(app, false);
+  advanceTime(60_000);
+  setForeground(app, true);
+
+  pressButton('Resume');
+  advanceTime(2000);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('0:55');
+});
+
+describe('typed mode', () => {
+  it('is remembered', () => {
+    expect(renderTypedDerby().getState().profile?.derbyMode).toBe('typed');
+  });
+
+  it('scores an inexact answer and shows its exact spelling', () => {
+    renderTypedDerby();
+    const item = readPromptItem();
+
+    submitTypedAnswer(`${item.es.toUpperCase()}x`);
+    finishFeedback();
+
+    expect(screen.getByLabelText('Home runs: 1')).toBeOnTheScreen();
+    expect(screen.getByText(item.es)).toBeOnTheScreen();
+  });
+
+  it('stores a wrong answer', () => {
+    const app = renderTypedDerby();
+    const item = readPromptItem();
+
+    submitTypedAnswer('xyz');
+
+    expect(app.getState().itemProgress[item.id]).toMatchObject({ wrong: 1 });
+  });
+
+  it('clears the field after an answer', () => {
+    renderTypedDerby();
+
+    submitTypedAnswer('xyz');
+
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
+  });
+
+  it('ignores blank input', () => {
+    renderTypedDerby();
+    const item = readPromptItem();
+
+    submitTypedAnswer('  ');
+    finishFeedback();
+
+    expect(readPromptItem()).toBe(item);
+  });
+
+  it('moves on after a pass without storing an answer', () => {
+    const app = renderTypedDerby();
+    const item = readPromptItem();
+
+    pressButton('Pass');
+    finishFeedback();
+
+    expect(readPromptItem()).not.toBe(item);
+    expect(app.getState().itemProgress).toEqual({});
+  });
+
+  it('keeps a half-typed answer through a pause', () => {
+    renderTypedDerby();
+    fireEvent.changeText(screen.getByLabelText('Your answer'), 'la cur');
+
+    pressButton('Pause');
+    pressButton('Resume');
+
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('la cur');
+  });
+});
