@@ -1,0 +1,23 @@
+import { listEpisodeSteps } from '../dev/episodePath';
+import type { Episode } from '../src/domain/content';
+import { ADVANCE_DELAY_MS } from '../src/screens/conversation/useConversation';
+import { advanceTime, pressButton, pressTab } from './renderApp';
+
+/** These steps operate the English interface. */
+
+export function openEpisodes() {
+  pressTab('Games');
+  pressButton(/^Conversation/);
+}
+
+/** Plays the open episode to its result, with one mistake in each of the first `mistakeCount` turns. */
+export function finishEpisode(episode: Episode, mistakeCount = 0) {
+  for (const [index, { correctReply, wrongReply }] of listEpisodeSteps(episode).entries()) {
+    if (index < mistakeCount && wrongReply) {
+      pressButton(wrongReply.textEs);
+    }
+    pressButton(correctReply.textEs);
+    advanceTime(ADVANCE_DELAY_MS);
+  }
+  pressButton('Finish the episode');
+}
