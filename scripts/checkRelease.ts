@@ -6,10 +6,7 @@ import { buildBundle, compileBytecode } from './release/bundle';
 import { checkCompiledStyles, checkSources, readBundleSources } from './release/bundleContents';
 import { checkAutolinking, runCodegen } from './release/nativeModules';
 import { OUTPUT_DIRECTORY, PLATFORMS } from './release/project';
-import { checkSize } from './release/sizeBudget';
-
-const MAX_BYTECODE_MB = 6.5;
-const MAX_AUDIO_MB = 45;
+import { checkSize, MAX_AUDIO_MB, MAX_BYTECODE_MB } from './release/sizeBudget';
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 

@@ -23,7 +23,7 @@ export function getCategoryRow(app: AppDriver): Locator {
 /** Returns a control of the first row of the category that `openCategory` opens. */
 export function getItemControl(
   app: AppDriver,
-  labelKey: 'common.item.star' | 'common.audio.play' | 'browse.note.add',
+  labelKey: 'common.item.star' | 'common.item.unstar' | 'common.audio.play' | 'browse.note.add',
 ): Locator {
   return app.getControl(app.t(labelKey, { text: app.catalog.getItem(ITEM_ID)[app.base] }));
 }
