@@ -1,7 +1,7 @@
 import type { Item } from './content';
 import { getLocalized, type Language, LANGUAGES } from './language';
 import { type RandomSource, shuffleArray } from './random';
-import { normalizeText, removeLeadingArticle } from './text';
+import { toComparisonKey } from './text';
 
 export const OPTION_COUNT = 4;
 
@@ -15,10 +15,6 @@ export interface Question {
 /** Returns the item's text in `language`, followed by its alternatives. */
 export function listItemForms(item: Item, language: Language): string[] {
   return [item[language], ...(getLocalized(item, 'alternatives', language) ?? [])];
-}
-
-function toComparisonKey(text: string): string {
-  return removeLeadingArticle(normalizeText(text));
 }
 
 /** Caches a value derived from an item, because normalization is slow on Hermes. */

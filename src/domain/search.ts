@@ -8,7 +8,7 @@ import {
   toLiteralText,
 } from './searchIndex';
 import { createTypoMatcher, isWithinOneTypo } from './searchTypos';
-import { normalizeText, removeLeadingArticle } from './text';
+import { normalizeText, toComparisonKey } from './text';
 
 /** In UTF-16 code units. Every item's text is shorter. */
 export const MAX_QUERY_LENGTH = 100;
@@ -21,10 +21,6 @@ export type SearchResult =
   | { status: 'found' | 'approximate'; items: Item[] };
 
 type Matcher = (entry: IndexedItem) => boolean;
-
-function toSearchKey(text: string): string {
-  return removeLeadingArticle(normalizeText(text));
-}
 
 /** Orders the matching items by the first matcher that they pass, then words before phrases. */
 function rankItems(itemIndex: ItemIndex, matchers: readonly Matcher[]): Item[] {
@@ -92,7 +88,7 @@ export function searchItems(
     return items.length > 0 ? { status, items } : { status: 'notFound' };
   }
 
-  const queryKey = toSearchKey(query);
+  const queryKey = toComparisonKey(query);
   // Normalization leaves nothing of a query that has only emoji and punctuation.
   if (queryKey === '') {
     return findMatches('found', [createLiteralMatcher(literalQuery, noteIndex)]);
@@ -105,7 +101,7 @@ export function searchItems(
 
 /** Returns the alternative that explains why `query` found `item`, unless its own texts do. */
 export function findMatchingAlternative(query: string, item: Item): string | undefined {
-  const terms = toSearchKey(query).split(' ');
+  const terms = toComparisonKey(query).split(' ');
 
   function containsTerms(text: string): boolean {
     const words = normalizeText(text).split(' ');

@@ -22,3 +22,7 @@ export function normalizeText(text: string): string {
 export function removeLeadingArticle(normalizedText: string): string {
   return normalizedText.replace(LEADING_ARTICLE, '');
 }
+
+export function toComparisonKey(text: string): string {
+  return removeLeadingArticle(normalizeText(text));
+}
