@@ -1,7 +1,9 @@
-import type { StackParamList } from './stackNavigator';
+import type { StaticParamList } from '@react-navigation/native';
+
+import type { stackNavigator } from './stackNavigator';
 
 declare global {
   namespace ReactNavigation {
-    interface RootParamList extends StackParamList {}
+    interface RootParamList extends StaticParamList<typeof stackNavigator> {}
   }
 }

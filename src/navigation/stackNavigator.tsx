@@ -1,17 +1,28 @@
-import type { NavigatorScreenParams, StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import type { StudySource } from '../domain/studySource';
+import { AmericanLifeScreen } from '../screens/americanLife/AmericanLifeScreen';
+import { LifeCheckScreen } from '../screens/americanLife/LifeCheckScreen';
+import { LifeLessonScreen } from '../screens/americanLife/LifeLessonScreen';
+import { CategoryDetailScreen } from '../screens/categories/CategoryDetailScreen';
+import { SearchScreen } from '../screens/categories/SearchScreen';
+import { StudyListScreen } from '../screens/categories/StudyListScreen';
+import { ConversationScreen } from '../screens/conversation/ConversationScreen';
+import { EpisodesScreen } from '../screens/conversation/EpisodesScreen';
+import { DrivingScreen } from '../screens/driving/DrivingScreen';
+import { DrivingSetupScreen } from '../screens/driving/DrivingSetupScreen';
+import { DerbyScreen } from '../screens/games/DerbyScreen';
+import { StreetballScreen } from '../screens/games/StreetballScreen';
+import { StreetBasesScreen } from '../screens/games/StreetBasesScreen';
 import { ItemViewScreen } from '../screens/itemView/ItemViewScreen';
+import { ListeningScreen } from '../screens/listening/ListeningScreen';
+import { PainDetailsScreen } from '../screens/pain/PainDetailsScreen';
+import { PainReportScreen } from '../screens/pain/PainReportScreen';
+import { PainScreen } from '../screens/pain/PainScreen';
+import { QuickPhrasesScreen } from '../screens/quickPhrases/QuickPhrasesScreen';
+import { SituationScreen } from '../screens/quickPhrases/SituationScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TrainingScreen } from '../screens/training/TrainingScreen';
-import { americanLifeScreens } from './americanLifeRoutes';
-import { browseScreens } from './browseRoutes';
-import { conversationScreens } from './conversationRoutes';
-import { drivingScreens } from './drivingRoutes';
-import { gamesScreens } from './gamesRoutes';
-import { painScreens } from './painRoutes';
-import { quickPhrasesScreens } from './quickPhrasesRoutes';
-import { settingsScreens } from './settingsRoutes';
 import { StackLayout } from './StackLayout';
 import { tabNavigator } from './tabNavigator';
 
@@ -22,30 +33,26 @@ export const stackNavigator = createNativeStackNavigator({
     Tabs: tabNavigator,
     Training: TrainingScreen,
     ItemView: ItemViewScreen,
-    ...drivingScreens,
-    ...browseScreens,
-    ...gamesScreens,
-    ...conversationScreens,
-    ...americanLifeScreens,
-    ...settingsScreens,
-    ...quickPhrasesScreens,
-    ...painScreens,
+    DrivingSetup: DrivingSetupScreen,
+    Driving: DrivingScreen,
+    CategoryDetail: CategoryDetailScreen,
+    StudyList: StudyListScreen,
+    Search: SearchScreen,
+    Streetball: StreetballScreen,
+    StreetBases: StreetBasesScreen,
+    Derby: DerbyScreen,
+    Episodes: EpisodesScreen,
+    Conversation: ConversationScreen,
+    AmericanLife: AmericanLifeScreen,
+    LifeLesson: LifeLessonScreen,
+    LifeCheck: LifeCheckScreen,
+    QuickPhrases: QuickPhrasesScreen,
+    Situation: SituationScreen,
+    Listening: ListeningScreen,
+    Pain: PainScreen,
+    PainDetails: PainDetailsScreen,
+    PainReport: PainReportScreen,
+    Settings: SettingsScreen,
+    About: AboutScreen,
   },
 });
-
-/** The routes that one feature opens in another. */
-interface SharedParamList {
-  Tabs: NavigatorScreenParams<Record<'Home' | 'Categories' | 'Games' | 'Progress', undefined>>;
-  DrivingSetup: { source?: StudySource } | undefined;
-  Listening: { source: StudySource };
-  Search: undefined;
-  Episodes: undefined;
-  AmericanLife: undefined;
-  Settings: undefined;
-  QuickPhrases: undefined;
-  Pain: undefined;
-}
-
-type FeatureParamList = Omit<StaticParamList<typeof stackNavigator>, keyof SharedParamList>;
-
-export type StackParamList = FeatureParamList & SharedParamList;

@@ -1,13 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
+import { GamesScreen } from '../screens/games/GamesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { browseTabs } from './browseRoutes';
-import { gamesTabs } from './gamesRoutes';
-import { settingsTabs } from './settingsRoutes';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { TabBar } from './TabBar';
 
 export const tabNavigator = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
-  screens: { Home: HomeScreen, ...browseTabs, ...gamesTabs, ...settingsTabs },
+  screens: {
+    Home: HomeScreen,
+    Categories: CategoriesScreen,
+    Games: GamesScreen,
+    Progress: ProgressScreen,
+  },
 });
