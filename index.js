@@ -9,7 +9,6 @@ import { bundledContent } from './src/data/bundledContent';
 import { createCatalog } from './src/data/catalog';
 import { createNativeServices } from './src/services/native/createNativeServices';
 import { registerReminderBackgroundHandler } from './src/services/native/notifeeReminders';
-import { registerPlaybackService } from './src/services/native/trackPlayerAudioPlayer';
 
 const runtime = createRuntime(createNativeServices(), createCatalog(bundledContent));
 
@@ -18,5 +17,4 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
-registerPlaybackService();
 registerReminderBackgroundHandler();

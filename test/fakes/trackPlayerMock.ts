@@ -72,7 +72,6 @@ export function installTrackPlayerMock(
     addEventListener(event: Event, listener: (payload: object) => void) {
       listeners.push({ event, listener });
     },
-    registerPlaybackService: jest.fn(),
     async setupPlayer(options: PlayerOptions) {
       if (phone.setupOptions !== undefined) {
         throw createNativeError('player_already_initialized');

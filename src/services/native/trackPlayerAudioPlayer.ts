@@ -33,11 +33,7 @@ interface Playback {
   isPlayRequested: boolean;
 }
 
-/** The library requires a service. It is empty because the player adds its own listeners. */
-export function registerPlaybackService(): void {
-  TrackPlayer.registerPlaybackService(() => () => Promise.resolve());
-}
-
+/** Adds its own listeners, so it needs no playback service. The patched library starts none. */
 export function createTrackPlayerAudioPlayer(): AudioPlayer {
   const events = createEventEmitter<AudioPlayerEvents>();
   let current: Playback | null = null;
