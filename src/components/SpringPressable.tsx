@@ -8,7 +8,7 @@ const PRESSED_SCALE = 0.97;
 const SPRING = { duration: 160, dampingRatio: 0.8 };
 
 interface SpringPressableProps extends BasePressableProps {
-  /** Positions the control in its parent. `className` styles the surface inside. */
+  /** Sizes the control in its parent. `className` styles the surface that fills it. */
   containerStyle?: StyleProp<ViewStyle>;
 }
 
@@ -20,10 +20,12 @@ export function SpringPressable({
 }: SpringPressableProps): ReactElement {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  // In Yoga, a growing child stretches a content-sized parent to all the available height.
+  const fillClassName = containerStyle ? 'grow' : '';
   return (
     <Animated.View style={[containerStyle, scaleStyle]}>
       <BasePressable
-        className={`grow ${className}`}
+        className={`${fillClassName} ${className}`}
         onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
         onPressOut={() => scale.set(withSpring(1, SPRING))}
         {...pressableProps}

@@ -22,7 +22,7 @@ export function HomeHeader(): ReactElement {
         accessible
         role="img"
         aria-label={`${streak} ${streakUnit}`}
-        className="flex-1 flex-row items-center gap-1.5"
+        className="flex-1 flex-row flex-wrap items-center gap-x-1.5"
       >
         <StreakFlame isLit={streak > 0} />
         <ThemedText variant="heading">{streak}</ThemedText>
