@@ -56,6 +56,8 @@ export function BottomSheet({
           style={[styles.container, { paddingTop: insets.top + TOP_GAP }]}
         >
           <View
+            // A flattened view is not an ancestor of its children and would miss the gesture.
+            collapsable={false}
             onAccessibilityEscape={onDismiss}
             className="shrink rounded-t-sheet bg-card-background"
           >

@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { BasePressable } from '../components/BasePressable';
 import { ThemedIcon } from '../components/ThemedIcon';
@@ -18,11 +18,17 @@ const TABS = [
   { routeName: 'Progress', labelKey: 'common.tabs.progress', icon: ChartNoAxesColumn },
 ] as const;
 
+/** iOS maps `tablist` and `tab` to no trait. VoiceOver needs `tabbar` on the tabs' native parent. */
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       className="flex-row border-t border-outline bg-screen-background"
       style={{ paddingBottom: insets.bottom }}
     >
