@@ -7,10 +7,6 @@ export function openPain() {
   pressButton(/^Where does it hurt\?/);
 }
 
-export function pressRadio(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-}
-
 export function pressCheckbox(name: string) {
   fireEvent.press(screen.getByRole('checkbox', { name }));
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../src/App';
+import { RESULT_INPUT_DELAY_MS } from '../src/components/result/ResultFooter';
 import {
   createTestRuntime,
   killProcess,
@@ -22,6 +23,16 @@ export function restartApp(runtime: TestRuntime) {
 
 export function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
+}
+
+/** Waits until the footer of a result screen accepts touches, then presses its button. */
+export function pressResultButton(name: string) {
+  advanceTime(RESULT_INPUT_DELAY_MS);
+  pressButton(name);
+}
+
+export function pressRadio(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('radio', { name }));
 }
 
 export function pressTab(name: string) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { finishEpisode, openEpisodes } from '../conversationSteps';
 import { catalog } from '../createTestRuntime';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton, pressResultButton, renderApp } from '../renderApp';
 
 const [firstEpisode, secondEpisode] = catalog.episodes;
 
@@ -13,7 +13,7 @@ it('check 9, conversation unlock: episode 2 is locked until episode 1 is complet
 
   pressButton(/^Episode 1/);
   finishEpisode(firstEpisode);
-  pressButton('Episodes');
+  pressResultButton('Episodes');
 
   expect(screen.getByRole('button', { name: /^Episode 3/ })).toBeDisabled();
   pressButton(/^Episode 2/);

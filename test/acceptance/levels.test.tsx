@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton, pressResultButton, renderApp } from '../renderApp';
 import {
   answerQuestion,
   finishCards,
@@ -46,7 +46,7 @@ it('celebrates a promotion once', () => {
   reachQuiz();
   finishQuiz(0);
 
-  pressButton('Again');
+  pressResultButton('Again');
   finishCards();
   finishDialogue();
   finishQuiz(0);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAKE_CLIP_DURATION_MS } from '../fakes/fakeServices';
-import { pressCheckbox, pressRadio } from '../painSteps';
-import { advanceTime, pressButton, renderApp } from '../renderApp';
+import { pressCheckbox } from '../painSteps';
+import { advanceTime, pressButton, pressRadio, renderApp } from '../renderApp';
 
 it('where does it hurt: seven taps from Home speak the elbow, when and since when in English', () => {
   const app = renderApp({ seed: { profile: { direction: 'es_to_en' } } });

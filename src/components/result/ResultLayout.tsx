@@ -7,15 +7,14 @@ import { isPrestigeRank } from '../../domain/levels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePromotion } from '../../hooks/usePromotion';
 import { ActionButton } from '../ActionButton';
-import { ButtonRow } from '../ButtonRow';
 import { ItemRow } from '../ItemRow';
 import { LevelBadge } from '../LevelBadge';
 import { MenuGroup } from '../MenuGroup';
 import { RankProgressRow } from '../RankProgressRow';
-import { ScreenFooter } from '../ScreenFooter';
 import { ScreenLayout } from '../ScreenLayout';
 import { ThemedText } from '../ThemedText';
 import { Confetti } from './Confetti';
+import { ResultFooter } from './ResultFooter';
 import { ResultScoreboard, type ResultScoreboardProps } from './ResultScoreboard';
 
 const PROMOTION_BADGE_SIZE = 112;
@@ -68,12 +67,10 @@ export function ResultLayout({
     <ScreenLayout
       contentClassName="gap-5 pt-3"
       footer={
-        <ScreenFooter>
-          <ButtonRow>
-            {secondaryAction && <ActionButton isInRow variant="secondary" {...secondaryAction} />}
-            <ActionButton isInRow {...primaryAction} />
-          </ButtonRow>
-        </ScreenFooter>
+        <ResultFooter>
+          {secondaryAction && <ActionButton isInRow variant="secondary" {...secondaryAction} />}
+          <ActionButton isInRow {...primaryAction} />
+        </ResultFooter>
       }
     >
       <View className="items-center gap-1">

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { catalog } from '../../../test/createTestRuntime';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressButton, pressResultButton, renderApp } from '../../../test/renderApp';
 
 const [topic, secondTopic] = catalog.lifeTopics;
 const [section] = topic.sections;
@@ -51,7 +51,7 @@ describe('the topic list', () => {
     startCheck();
     finishCheck(4);
 
-    pressButton('Topics');
+    pressResultButton('Topics');
 
     expect(screen.getByRole('button', { name: /^Banking/ })).toHaveTextContent(/Done · 4\/5/);
     expect(screen.getByRole('progressbar', { name: '1 of 12 topics done' })).toBeOnTheScreen();
@@ -168,7 +168,7 @@ describe('the result', () => {
     startCheck();
     finishCheck(4);
 
-    pressButton('Next topic');
+    pressResultButton('Next topic');
 
     expect(screen.getByRole('heading', { name: secondTopic.titleEn })).toBeOnTheScreen();
   });
@@ -177,7 +177,7 @@ describe('the result', () => {
     startCheck();
     finishCheck(3);
 
-    pressButton('Again');
+    pressResultButton('Again');
 
     expect(screen.getByText('Question 1 of 5')).toBeOnTheScreen();
   });

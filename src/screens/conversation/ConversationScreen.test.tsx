@@ -3,7 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { finishEpisode, openEpisodes } from '../../../test/conversationSteps';
 import { catalog } from '../../../test/createTestRuntime';
 import { FAKE_CLIP_DURATION_MS } from '../../../test/fakes/fakeServices';
-import { advanceTime, pressButton, pressTab, renderApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressResultButton,
+  pressTab,
+  renderApp,
+} from '../../../test/renderApp';
 import type { Results } from '../../store/schema';
 import { ADVANCE_DELAY_MS } from './useConversation';
 
@@ -152,7 +158,7 @@ describe('the result', () => {
     const app = startEpisode();
     finishEpisode(episode);
 
-    pressButton('Next episode');
+    pressResultButton('Next episode');
 
     expect(app.services.audioPlayer.playedFiles.at(-1)).toBe(secondEpisode.nodes[0].audioEs);
     expect(app.services.audioPlayer.isPlaying()).toBe(true);

@@ -8,7 +8,7 @@ import {
   LESSON_TRACK_COUNT,
   startDrive,
 } from '../../../test/drivingSteps';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { pressButton, pressResultButton, renderApp } from '../../../test/renderApp';
 
 const ANNOUNCEMENT_TRACK_COUNT = 2;
 const ROUND_1_ITEM_TRACK_COUNT = 3;
@@ -150,7 +150,7 @@ describe('the result', () => {
     startDrive();
     endDrive();
 
-    pressButton('Drive again');
+    pressResultButton('Drive again');
     pressButton('Start');
 
     expect(screen.getByLabelText('Round 1 of 4')).toBeOnTheScreen();

@@ -1,12 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { catalog, type TestRuntime } from '../../../test/createTestRuntime';
 import { advanceTracks, openDrivingSetup } from '../../../test/drivingSteps';
-import { pressButton, renderApp, restartApp } from '../../../test/renderApp';
-
-function pressRadio(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-}
+import { pressButton, pressRadio, renderApp, restartApp } from '../../../test/renderApp';
 
 function openSituationSetup() {
   pressButton(/^Quick Phrases/);

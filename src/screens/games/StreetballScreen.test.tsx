@@ -3,7 +3,13 @@ import { Profiler } from 'react';
 
 import { catalog, createTestRuntime } from '../../../test/createTestRuntime';
 import { finishFeedback, openGame, playAnswers, startGame } from '../../../test/gameSteps';
-import { advanceTime, pressButton, renderApp, setForeground } from '../../../test/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressResultButton,
+  renderApp,
+  setForeground,
+} from '../../../test/renderApp';
 import { answerQuestion, readQuestion } from '../../../test/trainingSteps';
 import { App } from '../../App';
 import { PITCH_DURATION_MS, PRACTICE_PITCH_COUNT } from '../../domain/games/streetball';
@@ -177,7 +183,7 @@ describe('the result', () => {
     renderStreetball();
     playAnswers([true, ...THREE_STRIKES]);
 
-    pressButton('Again');
+    pressResultButton('Again');
 
     expectCount(0, 0);
   });

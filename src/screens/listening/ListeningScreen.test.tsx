@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { catalog, type TestRuntime } from '../../../test/createTestRuntime';
 import { createItemProgress } from '../../../test/factories';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressButton, pressResultButton, renderApp } from '../../../test/renderApp';
 import { createRange } from '../../domain/arrays';
 import { isAskable } from '../../domain/questions';
 import { SESSION_ITEM_COUNT } from '../../domain/selection';
@@ -110,7 +110,7 @@ describe('a session', () => {
   it('starts over on Again', () => {
     finishListening(startListening(), 8);
 
-    pressButton('Again');
+    pressResultButton('Again');
 
     expect(screen.getByText('Question 1 of 8')).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAKE_CLIP_DURATION_MS } from '../../../test/fakes/fakeServices';
-import { openPain, pressCheckbox, pressRadio } from '../../../test/painSteps';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { openPain, pressCheckbox } from '../../../test/painSteps';
+import { advanceTime, pressButton, pressRadio, renderApp } from '../../../test/renderApp';
 
 const WARNING = 'Tell the trainer now or call 911.';
 

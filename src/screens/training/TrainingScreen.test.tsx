@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { catalog } from '../../../test/createTestRuntime';
 import { DEFAULT_TODAY } from '../../../test/fakes/fakeClock';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressButton, pressResultButton, renderApp } from '../../../test/renderApp';
 import {
   answerQuestion,
   finishCards,
@@ -105,12 +105,22 @@ describe('the Summary', () => {
     expect(screen.getByRole('button', { name: `Play: ${missedItem.es}` })).toBeOnTheScreen();
   });
 
+  it('ignores a tap that lands on Again as the summary appears', () => {
+    renderApp();
+    reachQuiz();
+    finishQuiz(7);
+
+    pressButton('Again');
+
+    expect(screen.getByLabelText('Score: 7/8')).toBeOnTheScreen();
+  });
+
   it('starts the next session with a missed item', () => {
     renderApp();
     reachQuiz();
     const missedItem = finishQuiz(7)[7];
 
-    pressButton('Again');
+    pressResultButton('Again');
 
     expect(screen.getByText(missedItem.en)).toBeOnTheScreen();
   });
