@@ -1,7 +1,8 @@
 /** Checks everything about a release build that can be checked without a platform SDK. */
 import { rmSync } from 'node:fs';
 
-import { checkClipsAreBundled, checkResourceNames, listClips } from './release/audioAssets';
+import { listClipPaths } from './audio/clipFiles';
+import { checkClipsAreBundled, checkResourceNames } from './release/audioAssets';
 import { buildBundle, compileBytecode } from './release/bundle';
 import { checkCompiledStyles, checkSources, readBundleSources } from './release/bundleContents';
 import { checkAutolinking, runCodegen } from './release/nativeModules';
@@ -12,7 +13,7 @@ rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 
 console.log(`Autolinking: ${checkAutolinking()} native libraries on both platforms`);
 
-const clips = listClips();
+const clips = listClipPaths();
 checkResourceNames(clips);
 console.log(checkSize(`Audio, ${clips.length} clips`, clips, MAX_AUDIO_MB));
 

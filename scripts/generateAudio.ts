@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { bundledContent } from '../src/data/bundledContent';
 import { createCatalog } from '../src/data/catalog';
-import { getClipPath, listClipFiles, measureTotalClipBytes } from './audio/clipFiles';
+import { getClipPath, listClipFiles, listClipPaths } from './audio/clipFiles';
 import { generateClip } from './audio/clipGeneration';
 import { type Clip, listClips } from './audio/clips';
 import { runConcurrently } from './audio/concurrency';
@@ -17,8 +17,7 @@ import {
 } from './audio/manifest';
 import { checkPrograms } from './audio/programs';
 import { verifyVoices } from './audio/voiceVerification';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
+import { measureSizeMb } from './release/sizeBudget';
 
 function reportError(error: unknown, prefix = ''): void {
   console.error(`${prefix}${error instanceof Error ? error.message : String(error)}`);
@@ -68,7 +67,7 @@ async function generateAudio(): Promise<void> {
   const manifest = readManifest();
   removeOrphans(clips, manifest);
   await generateOutdatedClips(clips, manifest, voiceDirectory);
-  console.log(`Total size: ${(measureTotalClipBytes() / BYTES_PER_MEGABYTE).toFixed(1)} MB.`);
+  console.log(`Total size: ${measureSizeMb(listClipPaths()).toFixed(1)} MB.`);
 }
 
 generateAudio().catch(reportError);

@@ -1,8 +1,10 @@
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { AudioFile } from '../../src/domain/content';
 
-const AUDIO_DIRECTORY = path.join(__dirname, '../../assets/audio');
+const RELATIVE_AUDIO_DIRECTORY = 'assets/audio';
+const AUDIO_DIRECTORY = path.join(__dirname, '../..', RELATIVE_AUDIO_DIRECTORY);
+export const CLIP_EXTENSION = '.mp3';
 
 export function getClipPath(file: AudioFile): string {
   return path.join(AUDIO_DIRECTORY, file);
@@ -14,10 +16,11 @@ export function listClipFiles(): AudioFile[] {
     return [];
   }
   return readdirSync(AUDIO_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith('.mp3'))
+    .filter((file) => file.endsWith(CLIP_EXTENSION))
     .map((file) => file.replaceAll(path.sep, '/'));
 }
 
-export function measureTotalClipBytes(): number {
-  return listClipFiles().reduce((total, file) => total + statSync(getClipPath(file)).size, 0);
+/** Returns the paths of the same files, relative to the repository root. */
+export function listClipPaths(): string[] {
+  return listClipFiles().map((file) => `${RELATIVE_AUDIO_DIRECTORY}/${file}`);
 }

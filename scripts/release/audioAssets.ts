@@ -1,16 +1,8 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { CLIP_EXTENSION } from '../audio/clipFiles';
 import type { Bundle } from './bundle';
-
-const AUDIO_DIRECTORY = 'assets/audio';
-const CLIP_EXTENSION = '.mp3';
-
-export function listClips(): string[] {
-  return readdirSync(AUDIO_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith(CLIP_EXTENSION))
-    .map((file) => `${AUDIO_DIRECTORY}/${file}`);
-}
 
 /** Flattens a path as React Native does for `res/raw`: `a/b-c.mp3` becomes `a_bc`. */
 function getAndroidResourceName(clip: string): string {

@@ -1,11 +1,10 @@
-import { listClipFiles, measureTotalClipBytes } from '../../scripts/audio/clipFiles';
+import { listClipFiles, listClipPaths } from '../../scripts/audio/clipFiles';
 import { listClips } from '../../scripts/audio/clips';
 import { listOrphanedFiles, listOutdatedClips, readManifest } from '../../scripts/audio/manifest';
+import { MAX_AUDIO_MB, measureSizeMb } from '../../scripts/release/sizeBudget';
 import { findDuplicates } from '../../test/findDuplicates';
 import { bundledContent } from './bundledContent';
 import { createCatalog } from './catalog';
-
-const MAX_AUDIO_BYTES = 45_000_000;
 
 const clips = listClips(createCatalog(bundledContent));
 const expectedFiles = clips.map((clip) => clip.file);
@@ -39,7 +38,7 @@ describe('audio files (update them with npm run generate:audio)', () => {
     expect(outdatedClips.map((clip) => clip.file)).toEqual([]);
   });
 
-  it('fit in 45 MB', () => {
-    expect(measureTotalClipBytes()).toBeLessThanOrEqual(MAX_AUDIO_BYTES);
+  it('fit in the size budget', () => {
+    expect(measureSizeMb(listClipPaths())).toBeLessThanOrEqual(MAX_AUDIO_MB);
   });
 });
