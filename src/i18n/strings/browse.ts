@@ -97,7 +97,7 @@ export const es: typeof en = {
     approximate_one: 'Nada exacto, pero hay {{count, number}} parecido.',
     approximate_other: 'Nada exacto, pero hay {{count, number}} parecidos.',
     blank: {
-      title: '¿Qué quieres decir?',
+      title: '¿Qué necesitas decir?',
       message: 'Escribe en español o inglés, con o sin acentos. También buscamos en tus notas.',
     },
     notFound: {

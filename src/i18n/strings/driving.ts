@@ -26,7 +26,7 @@ export const en = {
   end: 'End',
   result: {
     finished: { title: 'Safe at home', subtitle: 'Drive complete' },
-    stopped: { title: 'Good miles', subtitle: 'The lessons you finished are saved.' },
+    stopped: { title: 'Good drive', subtitle: 'The lessons you finished are saved.' },
     audioUnavailable: {
       title: 'The audio cut out',
       subtitle: 'The lessons you finished are saved.',
@@ -77,7 +77,7 @@ export const es: typeof en = {
   end: 'Parar',
   result: {
     finished: { title: 'Llegaste quieto', subtitle: 'Completaste el viaje' },
-    stopped: { title: 'Buen viaje', subtitle: 'Las lecciones que terminaste ya se guardaron.' },
+    stopped: { title: 'Buen recorrido', subtitle: 'Las lecciones que terminaste ya se guardaron.' },
     audioUnavailable: {
       title: 'Se cortó el audio',
       subtitle: 'Las lecciones que terminaste ya se guardaron.',

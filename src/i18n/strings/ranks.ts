@@ -21,7 +21,7 @@ export const es: typeof en = {
   tripleA: 'Triple A',
   majorLeagues: 'Grandes Ligas',
   benchPlayer: 'Jugador de banca',
-  platoon: 'Medio tiempo',
+  platoon: 'Titular por turnos',
   starter: 'Titular',
   allStar: 'Todos Estrellas',
   mvp: 'Más Valioso',

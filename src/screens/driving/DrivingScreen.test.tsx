@@ -131,7 +131,7 @@ describe('the result', () => {
 
     endDrive();
 
-    expect(getHeading('Good miles')).toBeOnTheScreen();
+    expect(getHeading('Good drive')).toBeOnTheScreen();
     expect(screen.getByLabelText('XP earned: +30')).toBeOnTheScreen();
   });
 
