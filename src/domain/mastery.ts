@@ -1,7 +1,7 @@
 import type { Item } from './content';
 
 export const MAX_BOX = 5;
-export const MASTERED_BOX = 4;
+const MASTERED_BOX = 4;
 
 export interface ItemProgress {
   /** How many times the item was shown on a card or asked. */

@@ -37,7 +37,7 @@ export const isAskable = memoizeByItem(
 );
 
 /** Returns whether the items share a text or an alternative, so that one could answer the other. */
-export function areItemsEquivalent(first: Item, second: Item): boolean {
+function areItemsEquivalent(first: Item, second: Item): boolean {
   const secondKeys = getComparisonKeys(second);
   return getComparisonKeys(first).some((key) => secondKeys.includes(key));
 }
