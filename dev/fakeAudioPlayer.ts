@@ -10,6 +10,8 @@ import {
 export interface FakeAudioPlayerOptions {
   /** The duration of every file, including silence, at every rate. */
   clipDurationMs?: number;
+  /** Every file except silence emits `error` instead of playing. */
+  isSpeechMissing?: boolean;
 }
 
 export interface FakeAudioPlayer extends AudioPlayer {
@@ -30,11 +32,16 @@ export interface FakeAudioPlayer extends AudioPlayer {
 /** A silent player that completes each clip after `clipDurationMs`. */
 export function createFakeAudioPlayer({
   clipDurationMs = 1000,
+  isSpeechMissing = false,
 }: FakeAudioPlayerOptions = {}): FakeAudioPlayer {
   const events = createEventEmitter<AudioPlayerEvents>();
   const playedFiles: AudioFile[] = [];
   const playedRates: number[] = [];
   const missingFiles = new Set<AudioFile>();
+
+  function isMissing(file: AudioFile): boolean {
+    return missingFiles.has(file) || (isSpeechMissing && !file.startsWith('silence/'));
+  }
 
   /** A paused clip takes the whole of `clipDurationMs` again when it resumes. */
   function loadClip({ file, rate, onEnded, onError }: ClipRequest): LoadedClip {
@@ -43,7 +50,7 @@ export function createFakeAudioPlayer({
 
     return {
       play() {
-        if (missingFiles.has(file)) {
+        if (isMissing(file)) {
           timer = setTimeout(onError, 0);
           return;
         }

@@ -19,9 +19,13 @@ export interface Scenario {
 }
 
 function createMutedServices(): Partial<Services> {
-  const audioPlayer = createFakeAudioPlayer();
-  audioPlayer.missingFiles.has = (file) => !file.startsWith('silence/');
-  return { audioPlayer };
+  return { audioPlayer: createFakeAudioPlayer({ isSpeechMissing: true }) };
+}
+
+function createFailingReminderServices(): Partial<Services> {
+  const requestPermission = (): Promise<never> =>
+    Promise.reject(new Error('requestPermission failed'));
+  return { reminders: { ...createFakeReminders(), requestPermission } };
 }
 
 /** Home then offers American Life in both directions. */
@@ -61,6 +65,7 @@ export const SCENARIOS = {
     createSeed: createRegularSeed,
     createServices: () => ({ reminders: createFakeReminders('denied') }),
   },
+  reminderFailure: { createSeed: createRegularSeed, createServices: createFailingReminderServices },
   corruptData: { storedValues: { [DOCUMENTS.profile.key]: '{"id":' } },
   newerVersion: { storedValues: { [DOCUMENTS.schemaVersion.key]: String(SCHEMA_VERSION + 1) } },
 } satisfies Record<string, Scenario>;

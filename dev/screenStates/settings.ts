@@ -65,6 +65,11 @@ export const settingsStates: ScreenState[] = [
     reach: (app) => showReminder(app, app.t('settings.reminder.permissionDenied')),
   },
   {
+    name: 'settings-reminder-failed',
+    scenario: 'reminderFailure',
+    reach: (app) => showReminder(app, app.t('settings.reminder.schedulingFailed')),
+  },
+  {
     name: 'settings-direction',
     scenario: 'regular',
     reach: (app) => pressSetting(app, app.t('settings.direction.title')),

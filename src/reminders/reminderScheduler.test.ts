@@ -179,6 +179,18 @@ describe('permission', () => {
     expect(getError(app)).toBeNull();
   });
 
+  it('keeps the error of a failed request on foregrounding', async () => {
+    const app = await launchApp({});
+    jest
+      .spyOn(app.services.reminders, 'requestPermission')
+      .mockRejectedValue(new Error('planned failure'));
+
+    app.reminderScheduler.enable();
+    await returnToForeground(app);
+
+    expect(getError(app)).toBe('schedulingFailed');
+  });
+
   it('stores nothing when a reset precedes the answer to the request', async () => {
     const app = await launchApp({});
 

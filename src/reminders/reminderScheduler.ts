@@ -17,8 +17,8 @@ export interface ReminderScheduler {
   state: StoreApi<{ error: ReminderError | null }>;
   /** Requests the permission, and stores the default time if it is granted. */
   enable(): void;
-  /** Makes the scheduled notifications match the stored settings. */
-  refresh(): void;
+  /** Repeats the operation that caused `schedulingFailed`. */
+  retry(): void;
 }
 
 function isRefreshNeeded(current: ProgressState, previous: ProgressState): boolean {
@@ -41,12 +41,23 @@ export function startReminderScheduler(
 ): ReminderScheduler {
   const state: ReminderScheduler['state'] = createStore(() => ({ error: null }));
   let lastOperation = Promise.resolve();
+  let failedOperation = synchronizeReminders;
   let isRefreshQueued = false;
 
   function enqueueOperation(operation: () => Promise<void>): void {
-    lastOperation = lastOperation
-      .then(operation)
-      .catch(() => state.setState({ error: 'schedulingFailed' }));
+    lastOperation = lastOperation.then(operation).catch(() => {
+      failedOperation = operation;
+      state.setState({ error: 'schedulingFailed' });
+    });
+  }
+
+  /** True while the error explains why the reminder is off, so that a refresh must keep it. */
+  function isEnablingBlocked(isGranted: boolean): boolean {
+    const { error } = state.getState();
+    return (
+      (error === 'permissionDenied' && !isGranted) ||
+      (error === 'schedulingFailed' && failedOperation === requestReminders)
+    );
   }
 
   async function synchronizeReminders(): Promise<void> {
@@ -60,8 +71,9 @@ export function startReminderScheduler(
 
     if (profile === null || profile.reminderTime === null) {
       await reminders.cancel();
-      const isStillDenied = !isGranted && state.getState().error === 'permissionDenied';
-      state.setState({ error: profile !== null && isStillDenied ? 'permissionDenied' : null });
+      if (profile === null || !isEnablingBlocked(isGranted)) {
+        state.setState({ error: null });
+      }
     } else if (isGranted) {
       const epochTimesMs = listReminderTimes({
         time: profile.reminderTime,
@@ -109,5 +121,9 @@ export function startReminderScheduler(
   });
   setTimeout(refresh, LAUNCH_REFRESH_DELAY_MS);
 
-  return { state, refresh, enable: () => enqueueOperation(requestReminders) };
+  return {
+    state,
+    enable: () => enqueueOperation(requestReminders),
+    retry: () => enqueueOperation(failedOperation),
+  };
 }

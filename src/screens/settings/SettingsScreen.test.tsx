@@ -156,6 +156,17 @@ describe('reminder', () => {
     expect(screen.getByText('We couldn’t open your phone’s settings.')).toBeOnTheScreen();
   });
 
+  it('turns on when a failed permission request is retried', async () => {
+    const { reminders } = openSettings().services;
+    jest.spyOn(reminders, 'requestPermission').mockRejectedValueOnce(new Error('planned failure'));
+    await toggleReminder();
+
+    pressButton('Try again');
+    await flushPromises();
+
+    expect(getReminderSwitch()).toBeChecked();
+  });
+
   it('shows a scheduling failure until a retry succeeds', async () => {
     const { reminders } = openSettings().services;
     jest.spyOn(reminders, 'schedule').mockRejectedValueOnce(new Error('planned failure'));

@@ -35,7 +35,7 @@ export function ReminderErrorNote({ error }: { error: ReminderError }): ReactEle
         <ActionButton
           variant="inverse"
           label={t('settings.reminder.retry')}
-          onPress={reminderScheduler.refresh}
+          onPress={reminderScheduler.retry}
         />
       )}
     </View>
