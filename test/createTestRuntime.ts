@@ -1,7 +1,8 @@
 import { type ProgressSeed, seedProgress } from '../dev/seedProgress';
 import { createRuntime } from '../src/createRuntime';
 import { bundledContent } from '../src/data/bundledContent';
-import { createCatalog } from '../src/data/catalog';
+import { type Catalog, createCatalog } from '../src/data/catalog';
+import type { SessionRecord } from '../src/store/schema';
 import { createFakeProgressStore } from './fakes/fakeProgressStore';
 import { createFakeServices, type FakeServices } from './fakes/fakeServices';
 
@@ -11,16 +12,22 @@ export interface TestRuntimeOptions {
   /** Defaults to a new English-speaking profile. Null is a first launch. */
   seed?: ProgressSeed | null;
   services?: Partial<FakeServices>;
+  /** Defaults to the bundled content. */
+  catalog?: Catalog;
 }
 
 export type TestRuntime = ReturnType<typeof createTestRuntime>;
 
-export function createTestRuntime({ seed = {}, services: overrides }: TestRuntimeOptions = {}) {
+export function createTestRuntime({
+  seed = {},
+  services: overrides,
+  catalog: runtimeCatalog = catalog,
+}: TestRuntimeOptions = {}) {
   const services = { ...createFakeServices(), ...overrides };
   if (seed !== null) {
-    seedProgress(services.progressStore, catalog, seed);
+    seedProgress(services.progressStore, runtimeCatalog, seed);
   }
-  const runtime = createRuntime(services, catalog);
+  const runtime = createRuntime(services, runtimeCatalog);
 
   return {
     ...runtime,
@@ -29,7 +36,7 @@ export function createTestRuntime({ seed = {}, services: overrides }: TestRuntim
     getState: runtime.progress.state.getState,
     getXp: () => runtime.progress.state.getState().profile?.xp,
     /** Newest first. */
-    getSessionRecords() {
+    getSessionRecords(): SessionRecord[] {
       const onLoad = jest.fn();
       runtime.progress.loadRecentSessions(Infinity, onLoad);
       return onLoad.mock.calls[0][0];

@@ -1,18 +1,15 @@
-import { createRuntime } from '../src/createRuntime';
 import type { DrivingOptions } from '../src/playback/drivingRunner';
 import type { DrivingPosition } from '../src/playback/drivingState';
-import type { SessionRecord } from '../src/store/schema';
+import { createTestRuntime } from './createTestRuntime';
 import { createDrivingCatalog, createDrivingOptions } from './drivingFixtures';
-import { createFakeServices, FAKE_CLIP_DURATION_MS } from './fakes/fakeServices';
+import { FAKE_CLIP_DURATION_MS } from './fakes/fakeServices';
 
 const MAX_TRACK_COUNT = 2000;
 
 /** A runtime over the fake player, with an English-speaking profile. Needs Jest's fake timers. */
 export function setUpDrive(itemCounts: Record<string, number> = { a: 2 }) {
-  const services = createFakeServices();
-  const runtime = createRuntime(services, createDrivingCatalog(itemCounts));
-  const { drivingRunner: runner, progress } = runtime;
-  progress.actions.createProfile('en_to_es');
+  const runtime = createTestRuntime({ catalog: createDrivingCatalog(itemCounts) });
+  const runner = runtime.drivingRunner;
 
   function advanceTracks(trackCount: number) {
     jest.advanceTimersByTime(trackCount * FAKE_CLIP_DURATION_MS);
@@ -39,7 +36,7 @@ export function setUpDrive(itemCounts: Record<string, number> = { a: 2 }) {
 
   return {
     ...runtime,
-    ...services,
+    ...runtime.services,
     runner,
     advanceTracks,
     getPosition,
@@ -50,11 +47,6 @@ export function setUpDrive(itemCounts: Record<string, number> = { a: 2 }) {
     advanceToEnd: () => advanceUntil(() => getResult() !== null),
     advanceToPosition(expected: Partial<DrivingPosition>) {
       advanceUntil(() => expect.objectContaining(expected).asymmetricMatch(getPosition()));
-    },
-    loadRecords() {
-      let records: SessionRecord[] = [];
-      progress.loadRecentSessions(Infinity, (loadedRecords) => (records = loadedRecords));
-      return records;
     },
   };
 }

@@ -42,6 +42,12 @@ describe('selectCategoryLessons', () => {
     expect(describeLessons(lessons)).toEqual(['a_10..a_19', 'a_20..a_4', 'b_20..b_29']);
   });
 
+  it('names the following category as the next one only at the end of a category', () => {
+    const lessons = selectCategoryLessons(categories, 'a', { a: 10 }, 15);
+
+    expect(lessons.map(({ nextCategoryId }) => nextCategoryId)).toEqual(['a', 'b', 'b']);
+  });
+
   it('continues with the first category after the last', () => {
     const lessons = selectCategoryLessons(createCategories({ a: 20, b: 10 }), 'b', {}, 15);
 
@@ -71,17 +77,33 @@ describe('selectCategoryLessons', () => {
 });
 
 describe('selectListLessons', () => {
-  it('cycles through the list', () => {
-    const lessons = selectListLessons(createDrivingCatalog({ a: 12 }).items, 15);
+  function createList(itemCount: number) {
+    return { listId: 'list', items: createDrivingCatalog({ a: itemCount }).items };
+  }
 
-    expect(describeLessons(lessons)).toEqual(['a_0..a_9', 'a_10..a_7', 'a_8..a_5']);
+  it('continues at the stored cursor and starts over at the end', () => {
+    const lessons = selectListLessons(createList(30), { list: 10 }, 15);
+
+    expect(describeLessons(lessons)).toEqual(['a_10..a_19', 'a_20..a_29', 'a_0..a_9']);
+  });
+
+  it('keeps a list of 12 in order in every lesson', () => {
+    const lessons = selectListLessons(createList(12), {}, 15);
+
+    expect(describeLessons(lessons)).toEqual(['a_0..a_9', 'a_2..a_11', 'a_0..a_9']);
+  });
+
+  it('takes the last 10 items of a list that has shrunk below its cursor', () => {
+    const lessons = selectListLessons(createList(15), { list: 20 }, 5);
+
+    expect(describeLessons(lessons)).toEqual(['a_5..a_14']);
   });
 
   it('repeats a short list until the length is filled', () => {
-    expect(selectListLessons(createDrivingCatalog({ a: 5 }).items, 15)).toHaveLength(6);
+    expect(selectListLessons(createList(5), {}, 15)).toHaveLength(6);
   });
 
   it('throws for an empty list', () => {
-    expect(() => selectListLessons([], 5)).toThrow(RangeError);
+    expect(() => selectListLessons(createList(0), {}, 5)).toThrow(RangeError);
   });
 });

@@ -7,16 +7,34 @@ const MAX_LESSON_ITEM_COUNT = 10;
 const FULL_LESSON_MINUTES = 5;
 
 export interface DrivingLesson {
-  /** Null for a lesson from a plain list of items. */
+  /** Null for a lesson from a list. */
   categoryId: string | null;
+  /** Set for a lesson from a list. */
+  listId?: string;
   items: Item[];
   /** The index of the item that starts the next lesson from the same category or list. */
   nextCursor: number;
+  /** Set for a lesson from a category: the same category, or the following one at its end. */
+  nextCategoryId?: string;
+}
+
+/** By category id or list id. */
+type Cursors = Readonly<Record<string, number>>;
+
+export interface ListItems {
+  listId: string;
+  items: readonly Item[];
 }
 
 export interface CategoryItems {
   categoryId: string;
   items: readonly Item[];
+}
+
+/** Returns 0 if the lesson at `cursor` reaches the last item. */
+function getNextCursor(cursor: number, itemCount: number): number {
+  const nextCursor = cursor + MAX_LESSON_ITEM_COUNT;
+  return nextCursor < itemCount ? nextCursor : 0;
 }
 
 /** Wraps around to the first items, so that the last lesson of a category is a full one. */
@@ -43,7 +61,7 @@ function isLengthReached(
 export function selectCategoryLessons(
   categories: readonly CategoryItems[],
   firstCategoryId: string,
-  storedCursors: Readonly<Record<string, number>>,
+  storedCursors: Cursors,
   lengthMinutes: DrivingLengthMinutes,
 ): DrivingLesson[] {
   const playableCategories = categories.filter(({ items }) => items.length > 0);
@@ -60,32 +78,37 @@ export function selectCategoryLessons(
     const { categoryId, items } = getElement(playableCategories, categoryIndex);
     // A stored cursor is out of range if an update removed items from the category.
     const cursor = (cursors[categoryId] ?? 0) % items.length;
-    const isLastLesson = cursor + MAX_LESSON_ITEM_COUNT >= items.length;
-    const nextCursor = isLastLesson ? 0 : cursor + MAX_LESSON_ITEM_COUNT;
-    lessons.push({ categoryId, items: takeLessonItems(items, cursor), nextCursor });
+    const nextCursor = getNextCursor(cursor, items.length);
     cursors[categoryId] = nextCursor;
-    if (isLastLesson) {
+    if (nextCursor === 0) {
       categoryIndex = (categoryIndex + 1) % playableCategories.length;
     }
+    const nextCategoryId = getElement(playableCategories, categoryIndex).categoryId;
+    lessons.push({ categoryId, items: takeLessonItems(items, cursor), nextCursor, nextCategoryId });
   }
   return lessons;
 }
 
-/** Starts at the first of `items` and cycles through them. */
+/**
+ * Starts at the cursor of `listId`, and starts over after the last item. No lesson wraps around,
+ * because a situation's lines must stay in order: the last lesson overlaps the previous one.
+ */
 export function selectListLessons(
-  items: readonly Item[],
+  { listId, items }: ListItems,
+  storedCursors: Cursors,
   lengthMinutes: DrivingLengthMinutes,
 ): DrivingLesson[] {
   if (items.length === 0) {
-    throw new RangeError('items is empty');
+    throw new RangeError(`listId "${listId}" has no items`);
   }
 
+  const maxStartIndex = Math.max(0, items.length - MAX_LESSON_ITEM_COUNT);
+  let cursor = storedCursors[listId] ?? 0;
   const lessons: DrivingLesson[] = [];
-  let cursor = 0;
   while (!isLengthReached(lessons, lengthMinutes)) {
-    const lessonItems = takeLessonItems(items, cursor);
-    cursor = (cursor + lessonItems.length) % items.length;
-    lessons.push({ categoryId: null, items: lessonItems, nextCursor: cursor });
+    const lessonItems = takeLessonItems(items, Math.min(cursor, maxStartIndex));
+    cursor = getNextCursor(cursor, items.length);
+    lessons.push({ categoryId: null, listId, items: lessonItems, nextCursor: cursor });
   }
   return lessons;
 }

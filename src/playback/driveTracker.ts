@@ -79,9 +79,12 @@ export function createDriveTracker(tracks: readonly DrivingTrack[], clock: Clock
         recordPlayedTrack(track);
       }
       if (endsLastRound(track) && lessonLog.heardRounds.size === DRIVING_ROUNDS.length) {
+        const { categoryId, listId, nextCursor, nextCategoryId } = track.lesson;
         completedLessons.push({
-          categoryId: track.lesson.categoryId,
-          nextCursor: track.lesson.nextCursor,
+          categoryId,
+          listId,
+          nextCursor,
+          nextCategoryId,
           startedAt: lessonLog.startedAt,
           itemCount: lessonLog.heardItems.size,
         });

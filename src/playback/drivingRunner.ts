@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Catalog } from '../data/catalog';
-import type { Item } from '../domain/content';
 import {
   type DrivingLesson,
+  type ListItems,
   selectCategoryLessons,
   selectListLessons,
 } from '../domain/drivingLessons';
@@ -18,8 +18,8 @@ import type { DrivingEndReason, DrivingState, RoundPosition } from './drivingSta
 import { createDrivingTracks, type DrivingTrack, getTrackPosition } from './drivingTracks';
 
 export interface DrivingOptions {
-  /** A category continues at its stored cursor. A list, which must not be empty, has none. */
-  source: { categoryId: string } | { items: readonly Item[] };
+  /** Must have items. A category or a list continues at its stored cursor. */
+  source: { categoryId: string } | ListItems;
   rate: AudioRate;
   lengthMinutes: DrivingLengthMinutes;
   /** Also called while the screen is locked, when a later lesson is queued. */
@@ -76,14 +76,14 @@ export function createDrivingRunner({
   let drive: Drive | null = null;
 
   function selectLessons({ source, lengthMinutes }: DrivingOptions): DrivingLesson[] {
-    if ('items' in source) {
-      return selectListLessons(source.items, lengthMinutes);
+    const { drivingCursors } = progress.state.getState().study;
+    if ('listId' in source) {
+      return selectListLessons(source, drivingCursors, lengthMinutes);
     }
     const categories = catalog.categories.map(({ id }) => ({
       categoryId: id,
       items: catalog.getCategoryItems(id),
     }));
-    const { drivingCursors } = progress.state.getState().study;
     return selectCategoryLessons(categories, source.categoryId, drivingCursors, lengthMinutes);
   }
 

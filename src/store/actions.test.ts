@@ -4,13 +4,20 @@ import { DEFAULT_TODAY } from '../../test/fakes/fakeClock';
 const item = catalog.getItem('pitching_fastball');
 const startedAt = Date.parse('2027-03-10T16:55:00Z');
 
-it('awards 10 XP for a correct answer and none for a wrong one', () => {
+it('awards 10 XP for a correct answer', () => {
   const { actions, getXp } = createTestRuntime();
 
   actions.recordItemAnswer(item, true);
-  actions.recordItemAnswer(item, false);
 
   expect(getXp()).toBe(10);
+});
+
+it('awards no XP for a wrong answer', () => {
+  const { actions, getXp } = createTestRuntime();
+
+  actions.recordItemAnswer(item, false);
+
+  expect(getXp()).toBe(0);
 });
 
 it('does not mark an item as seen when it is starred', () => {
@@ -68,6 +75,22 @@ it('records a training session with its answer XP and its bonus', () => {
       xpEarned: 110,
     },
   ]);
+});
+
+it('keeps the next driving category after a lesson from a list', () => {
+  const { actions, getState } = createTestRuntime({
+    seed: { study: { nextDrivingCategoryId: 'pitching' } },
+  });
+
+  actions.completeDrivingLesson({
+    startedAt,
+    categoryId: null,
+    listId: 'list/starred',
+    nextCursor: 10,
+    itemCount: 10,
+  });
+
+  expect(getState().study.nextDrivingCategoryId).toBe('pitching');
 });
 
 it('stores a first best score of 0', () => {

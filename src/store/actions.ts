@@ -35,11 +35,13 @@ export interface ProgressActions {
   completeTraining(
     session: CompletedSession & { categoryId: string | null; dialogue: Dialogue },
   ): void;
-  /** The cursor is stored unless `categoryId` is null. */
+  /** Stores `nextCursor` under `categoryId` or `listId`, and `nextCategoryId` if it is given. */
   completeDrivingLesson(lesson: {
     startedAt: number;
     categoryId: string | null;
+    listId?: string;
     nextCursor: number;
+    nextCategoryId?: string;
     itemCount: number;
   }): void;
   completeGame(
@@ -177,13 +179,16 @@ export function createActions(
       });
     },
 
-    completeDrivingLesson({ startedAt, categoryId, nextCursor, itemCount }) {
+    completeDrivingLesson(lesson) {
+      const { startedAt, categoryId, nextCursor, itemCount } = lesson;
       const session = { startedAt, categoryId, correctCount: 0, score: itemCount };
+      const cursorKey = categoryId ?? lesson.listId;
       completeSession('driving', session, (transaction) => {
-        if (categoryId !== null) {
-          const { drivingCursors } = transaction.data.study;
+        if (cursorKey !== undefined) {
+          const { drivingCursors, nextDrivingCategoryId } = transaction.data.study;
           transaction.updateStudy({
-            drivingCursors: { ...drivingCursors, [categoryId]: nextCursor },
+            drivingCursors: { ...drivingCursors, [cursorKey]: nextCursor },
+            nextDrivingCategoryId: lesson.nextCategoryId ?? nextDrivingCategoryId,
           });
         }
       });

@@ -40,8 +40,10 @@ const studySchema = z.object({
   lastPracticedCategoryId: z.string().nullable(),
   /** By category id: the number of its dialogues completed. */
   dialogueCursors: z.record(z.string(), countSchema),
-  /** By category id: the index of the first item of the next driving lesson. */
+  /** By category id or list id: the index of the first item of the next driving lesson. */
   drivingCursors: z.record(z.string(), countSchema),
+  /** Null until a driving lesson from a category is completed. */
+  nextDrivingCategoryId: z.string().nullable(),
 });
 
 const resultsSchema = z.object({
@@ -110,6 +112,7 @@ export const DOCUMENTS = {
     lastPracticedCategoryId: null,
     dialogueCursors: {},
     drivingCursors: {},
+    nextDrivingCategoryId: null,
   }),
   results: defineDocument('results', resultsSchema, {
     gameBests: {},

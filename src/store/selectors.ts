@@ -21,6 +21,12 @@ export function getCurrentCategoryId(data: StudyData, catalog: Catalog): string 
   );
 }
 
+/** Returns the current category if none is stored, or if the content no longer has that one. */
+export function getDrivingCategoryId(data: StudyData, catalog: Catalog): string {
+  const category = catalog.categories.find(({ id }) => id === data.study.nextDrivingCategoryId);
+  return category?.id ?? getCurrentCategoryId(data, catalog);
+}
+
 /** Returns the source's category: its own, the current one for a review, and null for a list. */
 export function getSourceCategoryId(
   source: StudySource,

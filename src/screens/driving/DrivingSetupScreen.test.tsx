@@ -1,8 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import { catalog, type TestRuntime } from '../../../test/createTestRuntime';
-import { advanceTracks, openDrivingSetup } from '../../../test/drivingSteps';
-import { pressButton, pressRadio, renderApp, restartApp } from '../../../test/renderApp';
+import {
+  advanceTracks,
+  endDrive,
+  LESSON_TRACK_COUNT,
+  openDrivingSetup,
+  startDrive,
+} from '../../../test/drivingSteps';
+import {
+  pressButton,
+  pressRadio,
+  pressResultButton,
+  renderApp,
+  restartApp,
+} from '../../../test/renderApp';
 
 function openSituationSetup() {
   pressButton(/^Quick Phrases/);
@@ -17,7 +29,7 @@ function startAndGetFirstTrack(app: TestRuntime, startLabel = 'Start') {
   return playQueue.mock.calls[0]?.[0][0];
 }
 
-it('offers the current category', () => {
+it('offers the current category before any drive', () => {
   renderApp({ seed: { study: { lastPracticedCategoryId: 'pitching' } } });
 
   openDrivingSetup();
@@ -36,6 +48,61 @@ it('drives the category that was picked', () => {
 
   const [firstItem] = catalog.getCategoryItems('pitching');
   expect(app.services.audioPlayer.playedFiles).toContain(firstItem.audioEn);
+});
+
+describe('the category after a drive', () => {
+  const [firstCategory, secondCategory] = catalog.categories;
+
+  function getCategoryButton(name: string) {
+    return screen.getByRole('button', { name: `Category: ${name}` });
+  }
+
+  function startPitchingDrive() {
+    openDrivingSetup();
+    pressButton(/^Category:/);
+    pressRadio('Pitching');
+    pressButton('Start');
+  }
+
+  it('is the one that was driven, also after a restart', () => {
+    const app = renderApp();
+    startPitchingDrive();
+    advanceTracks(LESSON_TRACK_COUNT);
+
+    restartApp(app);
+    openDrivingSetup();
+
+    expect(getCategoryButton('Pitching')).toBeOnTheScreen();
+  });
+
+  it('is the following one on “Drive again” once a category is finished', () => {
+    const lastIndex = catalog.getCategoryItems(firstCategory.id).length - 1;
+    renderApp({ seed: { study: { drivingCursors: { [firstCategory.id]: lastIndex } } } });
+    startDrive();
+    advanceTracks(LESSON_TRACK_COUNT);
+
+    pressResultButton('Drive again');
+
+    expect(getCategoryButton(secondCategory.nameEn)).toBeOnTheScreen();
+  });
+
+  it('stays the picked one on “Drive again” if no lesson was completed', () => {
+    renderApp();
+    startPitchingDrive();
+    endDrive();
+
+    pressResultButton('Drive again');
+
+    expect(getCategoryButton('Pitching')).toBeOnTheScreen();
+  });
+
+  it('is the current one if the content no longer has the stored one', () => {
+    renderApp({ seed: { study: { nextDrivingCategoryId: 'removed' } } });
+
+    openDrivingSetup();
+
+    expect(getCategoryButton(firstCategory.nameEn)).toBeOnTheScreen();
+  });
 });
 
 it('plays at the speed that was picked', () => {

@@ -7,7 +7,10 @@ it('keeps a situation whole and in the order of its conversation', () => {
 
   const source = selectDrivingSource({ type: 'situation', situationId: id }, data, catalog);
 
-  expect(source).toEqual({ items: lines.map(({ itemId }) => catalog.getItem(itemId)) });
+  expect(source).toEqual({
+    listId: 'list/situation_mound_visit',
+    items: lines.map(({ itemId }) => catalog.getItem(itemId)),
+  });
 });
 
 it('fills a short list to 8 items from its category', () => {
@@ -18,7 +21,10 @@ it('fills a short list to 8 items from its category', () => {
 
   const source = selectDrivingSource({ type: 'starred' }, data, catalog);
 
-  expect(source).toEqual({ items: [starredItem, ...categoryItems.slice(0, 7)] });
+  expect(source).toEqual({
+    listId: 'list/starred',
+    items: [starredItem, ...categoryItems.slice(0, 7)],
+  });
 });
 
 it('reviews when the list is empty', () => {
@@ -26,5 +32,5 @@ it('reviews when the list is empty', () => {
 
   const source = selectDrivingSource({ type: 'missed' }, data, catalog);
 
-  expect(source).toEqual({ items: catalog.getCategoryItems('first_words') });
+  expect(source).toEqual({ listId: 'list/missed', items: catalog.getCategoryItems('first_words') });
 });

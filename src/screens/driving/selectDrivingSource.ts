@@ -15,8 +15,9 @@ export function selectDrivingSource(
     return { categoryId: source.categoryId };
   }
   const items = listItemsOrReview(source, data, catalog);
+  const listId = `list/${source.type === 'situation' ? source.situationId : source.type}`;
   if (items.length >= SESSION_ITEM_COUNT) {
-    return { items };
+    return { listId, items };
   }
-  return { items: selectSessionItems(items, catalog.items, data.itemProgress) };
+  return { listId, items: selectSessionItems(items, catalog.items, data.itemProgress) };
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import type { AudioRate, DrivingLengthMinutes } from '../../domain/preferences';
 import type { StudySource } from '../../domain/studySource';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
 import { useSourceName } from '../../hooks/useSourceName';
-import { getCurrentCategoryId } from '../../store/selectors';
 import { selectDrivingSource } from './selectDrivingSource';
+import { useDrivingSource } from './useDrivingSource';
 import { useLockScreenFormatter } from './useLockScreenFormatter';
 
 export interface DrivingSetup {
@@ -21,17 +20,10 @@ export interface DrivingSetup {
   startDrive(): void;
 }
 
-/** Without `initialSource`, it starts at the current category. */
 export function useDrivingSetup(initialSource?: StudySource): DrivingSetup {
   const navigation = useNavigation();
   const { catalog, progress, drivingRunner } = useRuntime();
-  const [source, setSource] = useState<StudySource>(
-    () =>
-      initialSource ?? {
-        type: 'category',
-        categoryId: getCurrentCategoryId(progress.state.getState(), catalog),
-      },
-  );
+  const { source, setCategoryId } = useDrivingSource(initialSource);
   const sourceName = useSourceName(source);
   const rate = useSetting('drivingRate');
   const lengthMinutes = useSetting('drivingLengthMinutes');
@@ -43,7 +35,7 @@ export function useDrivingSetup(initialSource?: StudySource): DrivingSetup {
     sourceName,
     rate,
     lengthMinutes,
-    setCategoryId: (categoryId) => setSource({ type: 'category', categoryId }),
+    setCategoryId,
     setRate: (drivingRate) => updateSettings({ drivingRate }),
     setLengthMinutes: (drivingLengthMinutes) => updateSettings({ drivingLengthMinutes }),
     startDrive() {
