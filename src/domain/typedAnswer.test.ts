@@ -1,19 +1,24 @@
 import fc from 'fast-check';
 
+import type { Language } from './language';
 import { normalizeText } from './text';
-import { findMatchingAnswer, isTypedAnswerCorrect, MAX_TYPED_ANSWER_LENGTH } from './typedAnswer';
+import { findMatchingAnswer, MAX_TYPED_ANSWER_LENGTH } from './typedAnswer';
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 300 };
 
-function testCases(name: string, cases: [string[], string, boolean][]) {
+function isTypedAnswerCorrect(input: string, acceptedAnswers: string[], language: Language = 'es') {
+  return findMatchingAnswer(input, acceptedAnswers, language) !== undefined;
+}
+
+function testCases(name: string, language: Language, cases: [string[], string, boolean][]) {
   describe(name, () => {
     it.each(cases)('with %j accepted, %j is correct: %s', (acceptedAnswers, input, expected) => {
-      expect(isTypedAnswerCorrect(input, acceptedAnswers)).toBe(expected);
+      expect(isTypedAnswerCorrect(input, acceptedAnswers, language)).toBe(expected);
     });
   });
 }
 
-testCases('normalization', [
+testCases('normalization', 'es', [
   [['¡Mía!'], 'mia', true],
   [['¡Mía!'], 'mio', false],
   [["I'm in"], 'I’m in', true],
@@ -25,7 +30,7 @@ testCases('normalization', [
   [['¡Mía!'], '¡!', false],
 ]);
 
-testCases('typo tolerance', [
+testCases('typo tolerance', 'es', [
   [['cambio'], 'canbio', true],
   [['cambio'], 'canvio', false],
   [['curva'], 'curba', false],
@@ -33,7 +38,7 @@ testCases('typo tolerance', [
   [['la curva'], 'curba', false],
 ]);
 
-testCases('English contractions', [
+testCases('English contractions', 'en', [
   [["I'm in"], 'I am in', true],
   [['I am in'], 'im in', true],
   [["I can't"], 'I cannot', true],
@@ -47,12 +52,35 @@ testCases('English contractions', [
   [['He is out.'], 'he has out', false],
 ]);
 
+testCases('digits in English', 'en', [
+  [['Two outs!'], '2 outs', true],
+  [['Two outs!'], '3 outs', false],
+  [['Ball four!'], 'ball 4', true],
+  [['Three sets of ten.'], '3 sets of 10', true],
+  [['I went two for four.'], 'I went 2 for 4', true],
+  [['I went two for four.'], 'I went 4 for 2', false],
+  [['two-seamer'], '2 seamer', true],
+  [["It's three and oh."], 'its 3 and 0', true],
+  [['ninety-five'], '95', true],
+  [['forty'], '40', true],
+  [['Call 911!'], 'call 911', true],
+]);
+
+testCases('digits in Spanish', 'es', [
+  [['¡Dos outs!'], '2 outs', true],
+  [['¡Dos outs!'], '3 outs', false],
+  [['Me falta una serie.'], 'me falta 1 serie', true],
+  [['Descansa un minuto.'], 'descansa 1 minuto', true],
+  [['veintidós'], '22', true],
+  [['noventa y cinco'], '95', true],
+]);
+
 it('refuses input above MAX_TYPED_ANSWER_LENGTH', () => {
   expect(isTypedAnswerCorrect('mia'.padEnd(MAX_TYPED_ANSWER_LENGTH + 1), ['¡Mía!'])).toBe(false);
 });
 
 it('returns the spelling of an exact match rather than that of an earlier near match', () => {
-  expect(findMatchingAnswer('el pitcher', ['el pícher', 'el pitcher'])).toBe('el pitcher');
+  expect(findMatchingAnswer('el pitcher', ['el pícher', 'el pitcher'], 'es')).toBe('el pitcher');
 });
 
 describe('for any text', () => {

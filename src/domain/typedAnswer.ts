@@ -1,4 +1,6 @@
 import { isWithinOneEdit } from './editDistance';
+import type { Language } from './language';
+import { listSpelledForms } from './numberWords';
 import { normalizeText, removeLeadingArticle } from './text';
 
 /** Longer input is wrong without being normalized. */
@@ -24,6 +26,11 @@ const AMBIGUOUS_EXPANSIONS = [
   { s: ' is', d: ' did' },
 ];
 
+/** Most texts have no contraction, and one test is much cheaper than every replacement. */
+const ANY_CONTRACTION = new RegExp(
+  ["'", ...CONTRACTIONS.map(([contraction]) => contraction.source)].join('|'),
+);
+
 interface ComparisonForm {
   /** The normalized text, and its spellings with the English contractions written out. */
   variants: string[];
@@ -36,11 +43,18 @@ export interface ParsedAnswer {
 }
 
 function listLongForms(text: string): string[] {
+  const contracted = text.toLowerCase().replace(/[’‘´ʼ`]/g, "'");
+  if (!ANY_CONTRACTION.test(contracted)) {
+    return [];
+  }
   const expanded = CONTRACTIONS.reduce(
     (result, [contraction, longForm]) => result.replace(contraction, longForm),
-    text.toLowerCase().replace(/[’‘´ʼ`]/g, "'"),
+    contracted,
   );
-  return AMBIGUOUS_EXPANSIONS.map(({ s, d }) => expanded.replace(/'s\b/g, s).replace(/'d\b/g, d));
+  const longForms = AMBIGUOUS_EXPANSIONS.map(({ s, d }) =>
+    expanded.replace(/'s\b/g, s).replace(/'d\b/g, d),
+  );
+  return [...new Set(longForms)];
 }
 
 function createComparisonForm(normalizedText: string, longForms: string[]): ComparisonForm {
@@ -52,9 +66,7 @@ function createComparisonForm(normalizedText: string, longForms: string[]): Comp
 
 export function parseAnswer(text: string): ParsedAnswer {
   const normalizedText = normalizeText(text);
-  const longForms = [...new Set(listLongForms(text))]
-    .filter((longForm) => longForm !== text.toLowerCase())
-    .map(normalizeText);
+  const longForms = listLongForms(text).map(normalizeText);
   return {
     full: createComparisonForm(normalizedText, longForms),
     withoutArticle: createComparisonForm(
@@ -95,23 +107,26 @@ export function isTypedAnswerBlank(input: string): boolean {
   return !/[\p{L}\p{N}]/u.test(input);
 }
 
-/** Returns the accepted answer that `input` matches, preferring an exact match to a typo. */
+/**
+ * Returns the accepted answer that `input` matches, preferring an exact match to a typo. Digits in
+ * `input` also stand for their number words in `language`.
+ */
 export function findMatchingAnswer(
   input: string,
   acceptedAnswers: readonly string[],
+  language: Language,
 ): string | undefined {
   if (input.length > MAX_TYPED_ANSWER_LENGTH || isTypedAnswerBlank(input)) {
     return undefined;
   }
-  const parsedInput = parseAnswer(input);
+  const readings = [...new Set([input, ...listSpelledForms(input, language)])].map(parseAnswer);
 
   function findAnswer(isMatch: typeof isExactMatch): string | undefined {
-    return acceptedAnswers.find((answer) => isMatch(parsedInput, parseAnswer(answer)));
+    return acceptedAnswers.find((answer) => {
+      const expected = parseAnswer(answer);
+      return readings.some((reading) => isMatch(reading, expected));
+    });
   }
 
   return findAnswer(isExactMatch) ?? findAnswer(isWithinTolerance);
-}
-
-export function isTypedAnswerCorrect(input: string, acceptedAnswers: readonly string[]): boolean {
-  return findMatchingAnswer(input, acceptedAnswers) !== undefined;
 }

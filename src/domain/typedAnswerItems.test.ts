@@ -22,6 +22,20 @@ it('accepts the alternatives, and the answers of other dialects with the same pr
   ]);
 });
 
+it('accepts the answer of an item that lists the prompt as an alternative', () => {
+  const baseHit = createItem('baseHit', { en: 'base hit', es: 'el hit' });
+  const single = createItem('single', {
+    en: 'single',
+    es: 'el sencillo',
+    alternativesEn: ['base hit'],
+  });
+
+  expect(listAcceptedAnswers(baseHit, [baseHit, single], TO_SPANISH)).toEqual([
+    'el hit',
+    'el sencillo',
+  ]);
+});
+
 it.each([
   ['slide', 'slider', true],
   ['sprain', 'strain', true],

@@ -56,10 +56,13 @@ export function TypedPanel({ game }: { game: Game }): ReactElement {
   const { t } = useTranslation();
   const { items } = useRuntime().catalog;
   const languages = useLanguages();
-  const [input, setInput] = useState('');
+  const [draft, setDraft] = useState({ questionIndex: 0, text: '' });
   const fieldRef = useRef<TextInput>(null);
-  const { phase, isPaused, questionIndex } = game.state;
+  const { isPaused, questionIndex } = game.state;
   const { item } = game.question;
+  // Text belongs to one open question, so keystrokes during feedback never reach the next one.
+  const isDraftCurrent = draft.questionIndex === questionIndex && game.answer === undefined;
+  const input = isDraftCurrent ? draft.text : '';
 
   useEffect(() => {
     if (isPaused) {
@@ -70,15 +73,13 @@ export function TypedPanel({ game }: { game: Game }): ReactElement {
   }, [isPaused, questionIndex]);
 
   function sendAnswer(answer: Answer): void {
-    if (phase === 'question') {
-      setInput('');
-      game.dispatch({ type: 'answer', answer });
-    }
+    game.dispatch({ type: 'answer', answer });
   }
 
   function submitInput(): void {
     if (!isTypedAnswerBlank(input)) {
-      const matchedText = findMatchingAnswer(input, listAcceptedAnswers(item, items, languages));
+      const acceptedAnswers = listAcceptedAnswers(item, items, languages);
+      const matchedText = findMatchingAnswer(input, acceptedAnswers, languages.target);
       sendAnswer({ outcome: matchedText === undefined ? 'wrong' : 'correct', matchedText });
     }
   }
@@ -109,7 +110,7 @@ export function TypedPanel({ game }: { game: Game }): ReactElement {
           spellCheck={false}
           enterKeyHint="go"
           submitBehavior="submit"
-          onChangeText={setInput}
+          onChangeText={(text) => setDraft({ questionIndex, text })}
           onSubmitEditing={submitInput}
           className="min-w-0 flex-1"
         />
