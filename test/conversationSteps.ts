@@ -10,8 +10,8 @@ export function openEpisodes() {
   pressButton(/^Conversation/);
 }
 
-/** Plays the open episode to its result, with one mistake in each of the first `mistakeCount` turns. */
-export function finishEpisode(episode: Episode, mistakeCount = 0) {
+/** Answers every turn of the open episode, with one mistake in each of the first `mistakeCount`. */
+export function answerEveryTurn(episode: Episode, mistakeCount = 0) {
   for (const [index, { correctReply, wrongReply }] of listEpisodeSteps(episode).entries()) {
     if (index < mistakeCount && wrongReply) {
       pressButton(wrongReply.textEs);
@@ -19,5 +19,9 @@ export function finishEpisode(episode: Episode, mistakeCount = 0) {
     pressButton(correctReply.textEs);
     advanceTime(ADVANCE_DELAY_MS);
   }
+}
+
+export function finishEpisode(episode: Episode, mistakeCount = 0) {
+  answerEveryTurn(episode, mistakeCount);
   pressButton('Finish the episode');
 }

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { ANSWER_DELAY_MS } from '../src/domain/games/game';
 import { catalog } from './createTestRuntime';
-import { advanceTime, pressButton, pressTab } from './renderApp';
+import { advanceTime, pressButton, pressRadio, pressTab } from './renderApp';
 import { answerQuestion } from './trainingSteps';
 
 /** These steps operate the English interface. */
@@ -19,9 +20,13 @@ export function openGame(name: GameName) {
 export function startGame(name: GameName, mode?: 'Practice' | 'Type') {
   openGame(name);
   if (mode !== undefined) {
-    fireEvent.press(screen.getByRole('radio', { name: mode }));
+    pressRadio(mode);
   }
   pressButton('Play ball');
+}
+
+export function finishAnswerDelay() {
+  advanceTime(ANSWER_DELAY_MS);
 }
 
 export function finishFeedback() {

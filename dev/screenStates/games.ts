@@ -1,4 +1,5 @@
 import { DERBY_DURATION_MS } from '../../src/domain/games/derby';
+import { ANSWER_DELAY_MS } from '../../src/domain/games/game';
 import { MAX_STRIKES, PRACTICE_PITCH_COUNT } from '../../src/domain/games/streetball';
 import { MAX_OUTS } from '../../src/domain/games/streetBases';
 import type { DerbyMode } from '../../src/domain/preferences';
@@ -23,7 +24,7 @@ export async function openGame(app: AppDriver, gameId: ScoredGame): Promise<void
   await app.pressControl(app.t(`games.${gameId}.name`));
 }
 
-/** Starts a game in real time. */
+/** Starts a game in real time, and waits until it accepts an answer. */
 export async function startGame(
   app: AppDriver,
   gameId: ScoredGame,
@@ -35,6 +36,7 @@ export async function startGame(
   }
   await app.pressControl(app.t('games.start'));
   await app.getControl(app.t('games.pause.open')).waitFor();
+  await app.page.waitForTimeout(ANSWER_DELAY_MS);
 }
 
 /** Starts a game whose time passes only through `page.clock`, however slow the machine is. */
@@ -47,6 +49,7 @@ export async function startFrozenGame(
   await app.page.clock.pauseAt(Date.now() + CLOCK_INSTALL_MARGIN_MS);
   await app.page.reload();
   await startGame(app, gameId, modeLabelKey);
+  await app.page.clock.runFor(ANSWER_DELAY_MS);
 }
 
 export async function pickOption(app: AppDriver, isCorrect: boolean): Promise<void> {

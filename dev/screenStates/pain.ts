@@ -6,7 +6,7 @@ import { openQuickPhrases } from './quickPhrases';
 
 export async function openPain(app: AppDriver): Promise<void> {
   await openQuickPhrases(app);
-  await app.pressControl(app.t('quickPhrases.painTitle'));
+  await app.pressControl(app.t('pain.title'));
 }
 
 export async function selectRegion(app: AppDriver, regionId: string): Promise<void> {

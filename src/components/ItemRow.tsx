@@ -5,8 +5,8 @@ import type { Item } from '../domain/content';
 import { getLocalized, type LanguagePair } from '../domain/language';
 import { useLanguages } from '../hooks/useLanguages';
 import { ItemLink } from './ItemLink';
+import { ItemText } from './ItemText';
 import { PlayButton } from './PlayButton';
-import { ThemedText } from './ThemedText';
 
 interface ItemRowProps {
   item: Item;
@@ -22,13 +22,8 @@ export function ItemRow({ item, leading, languages }: ItemRowProps): ReactElemen
   return (
     <View className="flex-row items-center gap-3 py-2.5">
       {leading}
-      <ItemLink item={item}>
-        <ThemedText variant="label" language={target}>
-          {item[target]}
-        </ThemedText>
-        <ThemedText variant="detail" color="foregroundMuted">
-          {item[base]}
-        </ThemedText>
+      <ItemLink item={item} largeLanguage={target}>
+        <ItemText item={item} languages={{ base, target }} />
       </ItemLink>
       <PlayButton file={getLocalized(item, 'audio', target)} text={item[target]} />
     </View>

@@ -46,6 +46,11 @@ export function findNextNode(state: ConversationState): EpisodeNode | undefined 
   return state.episode.nodes.find((node) => node.id === nextNodeId);
 }
 
+/** True from the accepted last reply on. */
+export function isConversationCompleted(state: ConversationState): boolean {
+  return getCurrentTurn(state).acceptedReply !== null && findNextNode(state) === undefined;
+}
+
 export function isFirstTry(turn: Turn): boolean {
   return turn.acceptedReply !== null && turn.wrongReplies.length === 0;
 }
@@ -93,6 +98,13 @@ export function calculateScore({ turns }: ConversationState): ConversationScore 
     firstTryCount: turns.filter(isFirstTry).length,
     mistakeCount: turns.flatMap((turn) => turn.wrongReplies).length,
   };
+}
+
+export function countCompletedEpisodes(
+  episodes: readonly Episode[],
+  resultsByEpisodeId: Readonly<Record<string, unknown>>,
+): number {
+  return episodes.filter(({ id }) => resultsByEpisodeId[id] !== undefined).length;
 }
 
 /** An episode is locked until the one before it has a result. */

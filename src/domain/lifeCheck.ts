@@ -20,3 +20,8 @@ export function calculateGrade(correctCount: number, questionCount: number): Che
   }
   return correctCount / questionCount >= PASSING_FRACTION ? 'passed' : 'failed';
 }
+
+/** `bestScore` is undefined until the topic's check is taken. */
+export function isTopicCompleted(topic: LifeTopic, bestScore: number | undefined): boolean {
+  return bestScore !== undefined && calculateGrade(bestScore, topic.questions.length) !== 'failed';
+}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { finishFeedback, playAnswers, startGame } from '../gameSteps';
+import { ANSWER_DELAY_MS } from '../../src/domain/games/game';
+import { finishAnswerDelay, finishFeedback, playAnswers, startGame } from '../gameSteps';
 import { advanceTime, renderApp } from '../renderApp';
 
 it.each([
@@ -11,9 +12,10 @@ it.each([
   ({ previousBest, expectedBest }) => {
     const app = renderApp({ seed: { results: { gameBests: { derby: previousBest } } } });
     startGame('Derby');
+    finishAnswerDelay();
 
     playAnswers(Array(7).fill(true));
-    advanceTime(60_000 - 7 * 2000 - 1);
+    advanceTime(60_000 - ANSWER_DELAY_MS - 7 * 2000 - 1);
     expect(app.getSessionRecords()).toEqual([]);
     advanceTime(1);
 

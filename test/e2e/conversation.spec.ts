@@ -16,6 +16,8 @@ for (const language of LANGUAGES) {
       language,
     );
     await expect(page.getByText(epilogue)).toBeVisible();
-    await expect(page.getByLabel(`${app.t('conversation.result.mistakes')}: 2`)).toBeVisible();
+    await expect(
+      page.getByLabel(`${app.t('conversation.result.mistakes', { count: 2 })}: 2`),
+    ).toBeVisible();
   });
 }

@@ -22,7 +22,7 @@ test('Street Bases ends after three outs and shows its runs', async ({ page }) =
 
   await completeStreetBases(app, 4);
 
-  await expect(page.getByRole('img', { name: 'Carreras: 1' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Carrera: 1' })).toBeVisible();
 });
 
 for (const mode of ['choice', 'typed'] as const) {

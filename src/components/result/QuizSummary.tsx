@@ -50,7 +50,10 @@ export function QuizSummary({
       isCelebration={isPerfect}
       outcomes={outcomes}
       primaryStatistic={{ label: t('results.score'), value: `${correctCount}/${items.length}` }}
-      secondaryStatistic={{ label: t('training.newlyMastered'), value: newlyMasteredCount }}
+      secondaryStatistic={{
+        label: t('results.newlyMastered', { count: newlyMasteredCount }),
+        value: newlyMasteredCount,
+      }}
       xpEarned={calculateSessionXp(sessionType, correctCount)}
       missedItems={items.filter((_, index) => !outcomes[index])}
       secondaryAction={homeAction}

@@ -8,7 +8,13 @@ import {
 } from './timer';
 
 /** Shows the last play, and keeps a late tap off the buttons of the result screen. */
-export const ENDING_DURATION_MS = 1600;
+const ENDING_DURATION_MS = 1600;
+
+/**
+ * The options appear under the finger that started or resumed the game. Answers are ignored for
+ * this long, so that the second tap of a double tap picks none. The timers run meanwhile.
+ */
+export const ANSWER_DELAY_MS = 300;
 
 /** `unanswered` is a timeout or a pass. */
 export type Outcome = 'correct' | 'wrong' | 'unanswered';
@@ -52,6 +58,8 @@ export interface GameState<Score extends GameScore> {
   answers: readonly Answer[];
   phaseTimer: Timer;
   gameTimer: Timer;
+  /** Monotonic time before which an answer is ignored. */
+  earliestAnswerMs: number;
 }
 
 export type GameAction =
@@ -70,6 +78,7 @@ export function createGame<Score extends GameScore>(rules: GameRules<Score>): Ga
     answers: [],
     phaseTimer: UNLIMITED_TIMER,
     gameTimer: UNLIMITED_TIMER,
+    earliestAnswerMs: 0,
   };
 }
 
@@ -97,6 +106,21 @@ function endGame<Score extends GameScore>(
   return { ...state, phase: 'ending', phaseTimer: startTimer(ENDING_DURATION_MS, nowMs) };
 }
 
+function presentQuestion<Score extends GameScore>(
+  rules: GameRules<Score>,
+  state: GameState<Score>,
+  nowMs: number,
+): GameState<Score> {
+  const isFirst = state.questionIndex === 0;
+  return {
+    ...state,
+    phase: 'question',
+    phaseTimer: startTimer(rules.questionDurationMs, nowMs),
+    gameTimer: isFirst ? startTimer(rules.gameDurationMs, nowMs) : state.gameTimer,
+    earliestAnswerMs: isFirst ? nowMs + ANSWER_DELAY_MS : state.earliestAnswerMs,
+  };
+}
+
 function applyAnswer<Score extends GameScore>(
   rules: GameRules<Score>,
   state: GameState<Score>,
@@ -120,13 +144,7 @@ function completePhase<Score extends GameScore>(
 ): GameState<Score> {
   switch (state.phase) {
     case 'pending':
-      return {
-        ...state,
-        phase: 'question',
-        phaseTimer: startTimer(rules.questionDurationMs, nowMs),
-        gameTimer:
-          state.questionIndex === 0 ? startTimer(rules.gameDurationMs, nowMs) : state.gameTimer,
-      };
+      return presentQuestion(rules, state, nowMs);
     case 'question':
       return applyAnswer(rules, state, { outcome: 'unanswered' }, nowMs);
     case 'feedback':
@@ -155,6 +173,7 @@ function setPaused<Score extends GameScore>(
     isPaused,
     phaseTimer: updateTimer(state.phaseTimer, nowMs),
     gameTimer: updateTimer(state.gameTimer, nowMs),
+    earliestAnswerMs: isPaused ? state.earliestAnswerMs : nowMs + ANSWER_DELAY_MS,
   };
 }
 
@@ -185,7 +204,7 @@ export function reduceGame<Score extends GameScore>(
   ) {
     return completePhase(rules, state, nowMs);
   }
-  return type === 'answer' && phase === 'question'
+  return type === 'answer' && phase === 'question' && nowMs >= state.earliestAnswerMs
     ? applyAnswer(rules, state, event.answer, nowMs)
     : state;
 }

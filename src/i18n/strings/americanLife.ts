@@ -3,7 +3,8 @@ export const en = {
   subtitle: 'What you need to know off the field.',
   completedCount: '{{completed}} of {{total}} topics done',
   upNext: 'Up next',
-  bestScore: 'Done · {{score}}/{{total}}',
+  bestScore: 'Best: {{score}}/{{total}}',
+  completedScore: 'Done · {{score}}/{{total}}',
   readAloud: {
     caption: 'ES',
     play: 'Listen in Spanish: {{text}}',
@@ -24,8 +25,9 @@ export const es: typeof en = {
   title: 'Vida en Estados Unidos',
   subtitle: 'Lo que necesitas saber fuera del terreno.',
   completedCount: '{{completed}} de {{total}} temas terminados',
-  upNext: 'Sigue este',
-  bestScore: 'Terminado · {{score}}/{{total}}',
+  upNext: 'Siguiente',
+  bestScore: 'Récord: {{score}}/{{total}}',
+  completedScore: 'Terminado · {{score}}/{{total}}',
   readAloud: {
     caption: 'ES',
     play: 'Escuchar: {{text}}',

@@ -29,10 +29,7 @@ export const en = {
     derbyBest_one: 'Derby best: {{count}} home run',
     derbyBest_other: 'Derby best: {{count}} home runs',
   },
-  categories: {
-    title: 'Categories',
-    subtitle: '{{mastered, number}} of {{total, number}} mastered',
-  },
+  categories: { title: 'Categories' },
   americanLife: {
     title: 'American Life',
     next: 'Next: {{topic}}',
@@ -72,10 +69,7 @@ export const es: typeof en = {
     derbyBest_one: 'Tu récord: {{count}} jonrón',
     derbyBest_other: 'Tu récord: {{count}} jonrones',
   },
-  categories: {
-    title: 'Categorías',
-    subtitle: '{{mastered, number}} de {{total, number}} dominadas',
-  },
+  categories: { title: 'Categorías' },
   americanLife: {
     title: 'Vida en Estados Unidos',
     next: 'Sigue: {{topic}}',

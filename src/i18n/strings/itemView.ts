@@ -1,7 +1,7 @@
 export const en = {
   play: 'Play',
   slow: 'Slow',
-  swap: 'Show the {{language}} large',
+  swap: 'Show the {{language}} in large type',
 };
 
 export const es: typeof en = {

@@ -26,7 +26,7 @@ export const es: typeof en = {
   detailsHint: 'Contesta solo lo que quieras.',
   scale: { min: '0 · Nada', max: '10 · Insoportable' },
   sayInEnglish: 'Decirlo en inglés',
-  reportTitle: 'Para el terapeuta',
+  reportTitle: 'Para el trainer',
   playIn: { en: 'En inglés', es: 'En español' },
   stop: 'Detener',
   disclaimer: 'No es un diagnóstico. No se guarda nada.',

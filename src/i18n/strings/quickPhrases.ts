@@ -1,18 +1,16 @@
 export const en = {
   title: 'Quick Phrases',
-  painTitle: 'Where does it hurt?',
   painSubtitle: 'Point to it and hear it in both languages',
   essentials: 'Always at hand',
   emergency: {
     title: 'Call 911 first',
-    message: 'Don’t wait to find the words. Get help on the way, then use these phrases.',
+    message: 'Don’t wait to find the words. Call now, then use these phrases.',
   },
   study: { title: 'Be ready next time', practice: 'Practice', drive: 'Drive', listen: 'Listen' },
 };
 
 export const es: typeof en = {
   title: 'Frases rápidas',
-  painTitle: '¿Dónde te duele?',
   painSubtitle: 'Señálalo y escúchalo en los dos idiomas',
   essentials: 'Siempre a mano',
   emergency: {

@@ -11,7 +11,6 @@ export const en = {
   summaryGood: 'Good day at the plate',
   summaryLow: 'Good reps',
   summarySubtitle: 'Training complete',
-  newlyMastered: 'Newly mastered',
 };
 
 export const es: typeof en = {
@@ -27,5 +26,4 @@ export const es: typeof en = {
   summaryGood: 'Buen día con el bate',
   summaryLow: 'Así se practica',
   summarySubtitle: 'Terminaste el entrenamiento',
-  newlyMastered: 'Recién dominadas',
 };

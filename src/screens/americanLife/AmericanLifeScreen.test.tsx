@@ -47,7 +47,7 @@ describe('the topic list', () => {
     }
   });
 
-  it('shows a topic as done after its check', () => {
+  it('shows a topic as done after a passed check', () => {
     startCheck();
     finishCheck(4);
 
@@ -55,6 +55,37 @@ describe('the topic list', () => {
 
     expect(screen.getByRole('button', { name: /^Banking/ })).toHaveTextContent(/Done · 4\/5/);
     expect(screen.getByRole('progressbar', { name: '1 of 12 topics done' })).toBeOnTheScreen();
+  });
+});
+
+describe('a topic whose check was failed', () => {
+  function renderFailedTopic() {
+    const results = { lifeTopics: { [topic.id]: { bestScore: 3 } } };
+    renderApp({ seed: { profile: { showAmericanLife: true }, results } });
+  }
+
+  it('stays up next, with its best score', () => {
+    renderFailedTopic();
+
+    pressButton(/^American Life/);
+
+    expect(screen.getByRole('button', { name: /^Banking/ })).toHaveTextContent(
+      /Up next.*Best: 3\/5/,
+    );
+  });
+
+  it('does not count as done', () => {
+    renderFailedTopic();
+
+    pressButton(/^American Life/);
+
+    expect(screen.getByRole('progressbar', { name: '0 of 12 topics done' })).toBeOnTheScreen();
+  });
+
+  it('stays next on Home', () => {
+    renderFailedTopic();
+
+    expect(screen.getByText(`Next: ${topic.titleEn}`)).toBeOnTheScreen();
   });
 });
 
@@ -116,12 +147,12 @@ describe('a lesson', () => {
     expect(app.services.audioPlayer.playedFiles).toEqual([phrase.audioEn]);
   });
 
-  it('opens a key phrase in large type', () => {
+  it('opens a key phrase with the English in large type', () => {
     openLesson();
 
     fireEvent.press(screen.getByText(phrase.en));
 
-    expect(screen.getByRole('button', { name: /^Play slowly/ })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: phrase.en })).toBeOnTheScreen();
   });
 });
 

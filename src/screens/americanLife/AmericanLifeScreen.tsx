@@ -8,10 +8,11 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { ThemedText } from '../../components/ThemedText';
+import { isTopicCompleted } from '../../domain/lifeCheck';
+import { useNextTopic } from '../../hooks/useNextTopic';
 import { useProgress } from '../../hooks/useProgress';
 import { useRuntime } from '../../hooks/useRuntime';
 import { TopicRow } from './components/TopicRow';
-import { useNextTopic } from './useNextTopic';
 
 export function AmericanLifeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +20,9 @@ export function AmericanLifeScreen(): ReactElement {
   const topicResults = useProgress((state) => state.results.lifeTopics);
   const nextTopic = useNextTopic();
   const total = lifeTopics.length;
-  const completed = lifeTopics.filter(({ id }) => topicResults[id] !== undefined).length;
+  const completed = lifeTopics.filter((topic) =>
+    isTopicCompleted(topic, topicResults[topic.id]?.bestScore),
+  ).length;
   const progressLabel = t('americanLife.completedCount', { completed, total });
 
   return (

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { finishEpisode, openEpisodes } from '../../../test/conversationSteps';
+import { answerEveryTurn, finishEpisode, openEpisodes } from '../../../test/conversationSteps';
 import { catalog } from '../../../test/createTestRuntime';
 import { FAKE_CLIP_DURATION_MS } from '../../../test/fakes/fakeServices';
 import {
@@ -97,13 +97,21 @@ describe('a correct reply', () => {
     expect(screen.queryByText(secondNode.replies[0].textEs)).toBeNull();
   });
 
-  it('signals success but earns no XP on a retry', () => {
+  it('signals success on a retry', () => {
     const app = startEpisode();
     pressButton(wrongReply.textEs);
 
     pressButton(correctReply.textEs);
 
     expect(app.services.haptics.signalSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  it('earns no XP on a retry', () => {
+    const app = startEpisode();
+    pressButton(wrongReply.textEs);
+
+    pressButton(correctReply.textEs);
+
     expect(app.getXp()).toBe(0);
   });
 });
@@ -128,7 +136,34 @@ describe('a wrong reply', () => {
   });
 });
 
+describe('the last reply', () => {
+  it('stores the completion before the result is opened', () => {
+    const app = startEpisode();
+
+    answerEveryTurn(episode, 1);
+
+    expect(app.getState().results.episodes).toEqual({ [episode.id]: { bestMistakes: 1 } });
+  });
+
+  it('ends the need to confirm leaving', () => {
+    startEpisode();
+    answerEveryTurn(episode);
+
+    pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Play episode 2' })).toBeOnTheScreen();
+  });
+});
+
 describe('the result', () => {
+  it('labels one mistake in the singular', () => {
+    startEpisode();
+
+    finishEpisode(episode, 1);
+
+    expect(screen.getByLabelText('Mistake: 1')).toBeOnTheScreen();
+  });
+
   it('awards 100 XP plus 10 for each first try', () => {
     const app = startEpisode();
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import type { Episode } from '../../domain/content';
-import { calculateScore } from '../../domain/conversation';
+import { calculateScore, isConversationCompleted } from '../../domain/conversation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { Chat } from './components/Chat';
 import { EpisodeResult } from './components/EpisodeResult';
@@ -23,7 +23,7 @@ function EpisodeFlow({ episode }: { episode: Episode }): ReactElement {
   return (
     <>
       <Chat state={state} onReply={pickReply} onFinish={finishEpisode} />
-      <LeaveConfirmation />
+      {!isConversationCompleted(state) && <LeaveConfirmation />}
     </>
   );
 }

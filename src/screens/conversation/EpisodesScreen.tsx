@@ -8,7 +8,7 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import type { Episode } from '../../domain/content';
-import { isEpisodeLocked } from '../../domain/conversation';
+import { countCompletedEpisodes, isEpisodeLocked } from '../../domain/conversation';
 import { useProgress } from '../../hooks/useProgress';
 import { useRuntime } from '../../hooks/useRuntime';
 import { EpisodeRow } from './components/EpisodeRow';
@@ -19,10 +19,9 @@ export function EpisodesScreen(): ReactElement {
   const navigation = useNavigation();
   const { episodes } = useRuntime().catalog;
   const episodeResults = useProgress((state) => state.results.episodes);
-  const remainingEpisodes = episodes.filter(({ id }) => episodeResults[id] === undefined);
-  const [nextEpisode] = remainingEpisodes;
+  const nextEpisode = episodes.find(({ id }) => episodeResults[id] === undefined);
   const total = episodes.length;
-  const completed = total - remainingEpisodes.length;
+  const completed = countCompletedEpisodes(episodes, episodeResults);
 
   function openEpisode(episode: Episode): void {
     navigation.navigate('Conversation', { episodeId: episode.id });

@@ -9,6 +9,7 @@ import {
   createConversation,
   findNextNode,
   getCurrentTurn,
+  isConversationCompleted,
   isFirstTry,
   reduceConversation,
 } from '../../domain/conversation';
@@ -52,11 +53,13 @@ export function useConversation(episode: Episode): Conversation {
       .map((line) => line && getLocalized(line, 'audio', target))
       .filter((file) => file !== undefined);
     clipPlayer.playSequence(files);
+    if (isConversationCompleted(next)) {
+      storeCompletion(next);
+    }
   }
 
-  function handleFinish(next: ConversationState): void {
+  function storeCompletion(next: ConversationState): void {
     const { firstTryCount, mistakeCount } = calculateScore(next);
-    clipPlayer.stopClip();
     progress.actions.completeEpisode({
       episodeId: episode.id,
       startedAt,
@@ -72,7 +75,7 @@ export function useConversation(episode: Episode): Conversation {
       if (event.type === 'reply') {
         handleReply(next, event.reply);
       } else if (event.type === 'finish') {
-        handleFinish(next);
+        clipPlayer.stopClip();
       }
     },
   );

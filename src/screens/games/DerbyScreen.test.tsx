@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  finishAnswerDelay,
   finishFeedback,
   readPromptItem,
   startGame,
@@ -11,6 +12,7 @@ import { advanceTime, pressButton, renderApp, setForeground } from '../../../tes
 function renderTypedDerby() {
   const app = renderApp();
   startGame('Derby', 'Type');
+  finishAnswerDelay();
   return app;
 }
 
@@ -59,6 +61,27 @@ describe('typed mode', () => {
     submitTypedAnswer('xyz');
 
     expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
+  });
+
+  it('discards what is typed during the feedback of a miss', () => {
+    renderTypedDerby();
+    submitTypedAnswer('xyz');
+
+    fireEvent.changeText(screen.getByLabelText('Your answer'), 'la cur');
+    finishFeedback();
+
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
+  });
+
+  it('keeps a half-typed answer when a double tap on Resume lands on Swing', () => {
+    renderTypedDerby();
+    fireEvent.changeText(screen.getByLabelText('Your answer'), 'la cur');
+    pressButton('Pause');
+
+    pressButton('Resume');
+    pressButton('Swing');
+
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('la cur');
   });
 
   it('ignores blank input', () => {

@@ -15,7 +15,7 @@ it('shows a best of 0 as a score', () => {
 
   pressTab('Games');
 
-  expect(screen.getByRole('button', { name: /^Streetball/ })).toHaveTextContent(/Best 0 hits/);
+  expect(screen.getByRole('button', { name: /^Streetball/ })).toHaveTextContent(/Best: 0 hits/);
 });
 
 it('counts the completed episodes that are in the catalog', () => {

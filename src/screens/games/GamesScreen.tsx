@@ -7,6 +7,7 @@ import { SpeakerPortrait } from '../../components/art/SpeakerAvatar';
 import { Badge } from '../../components/Badge';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenTitle } from '../../components/ScreenTitle';
+import { countCompletedEpisodes } from '../../domain/conversation';
 import { useProgress } from '../../hooks/useProgress';
 import { useRuntime } from '../../hooks/useRuntime';
 import { GamePicture } from './art/GamePicture';
@@ -23,8 +24,8 @@ const SCORED_GAMES = [
 function CompletedEpisodesBadge(): ReactElement {
   const { t } = useTranslation();
   const { episodes } = useRuntime().catalog;
-  const completed = useProgress(
-    ({ results }) => episodes.filter(({ id }) => results.episodes[id] !== undefined).length,
+  const completed = useProgress(({ results }) =>
+    countCompletedEpisodes(episodes, results.episodes),
   );
   return (
     <Badge

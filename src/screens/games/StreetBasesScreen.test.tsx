@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { playAnswers, startGame } from '../../../test/gameSteps';
+import { finishAnswerDelay, playAnswers, startGame } from '../../../test/gameSteps';
 import { renderApp } from '../../../test/renderApp';
 
-it('names the base that the runner reached', () => {
-  renderApp();
+function renderStreetBases() {
+  const app = renderApp();
   startGame('Street Bases');
+  finishAnswerDelay();
+  return app;
+}
+
+it('names the base that the runner reached', () => {
+  renderStreetBases();
 
   playAnswers([true, true]);
 
@@ -13,8 +19,7 @@ it('names the base that the runner reached', () => {
 });
 
 it('warns after one wrong answer', () => {
-  renderApp();
-  startGame('Street Bases');
+  renderStreetBases();
 
   playAnswers([false]);
 
@@ -22,8 +27,7 @@ it('warns after one wrong answer', () => {
 });
 
 it('stores the runs as the score, and XP for every correct answer', () => {
-  const app = renderApp();
-  startGame('Street Bases');
+  const app = renderStreetBases();
 
   playAnswers([...Array(5).fill(true), ...Array(6).fill(false)]);
 

@@ -2,10 +2,17 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { catalog, createTestRuntime } from '../../../test/createTestRuntime';
-import { finishFeedback, openGame, playAnswers, startGame } from '../../../test/gameSteps';
+import {
+  finishAnswerDelay,
+  finishFeedback,
+  openGame,
+  playAnswers,
+  startGame,
+} from '../../../test/gameSteps';
 import {
   advanceTime,
   pressButton,
+  pressRadio,
   pressResultButton,
   renderApp,
   setForeground,
@@ -19,6 +26,7 @@ const THREE_STRIKES = [false, false, false];
 function renderStreetball(mode?: 'Practice') {
   const app = renderApp();
   startGame('Streetball', mode);
+  finishAnswerDelay();
   return app;
 }
 
@@ -51,8 +59,9 @@ it('asks the chosen category', () => {
   renderApp();
   openGame('Streetball');
   pressButton(/^Category/);
-  fireEvent.press(screen.getByRole('radio', { name: catalog.getCategory('pitching').nameEn }));
+  pressRadio(catalog.getCategory('pitching').nameEn);
   pressButton('Play ball');
+  finishAnswerDelay();
 
   const categoryIds = playAnswers([true, true, true]).map((item) => item.categoryId);
 
@@ -100,7 +109,8 @@ describe('a pitch', () => {
   });
 
   it('is one strike when its remaining time passes after backgrounding', () => {
-    const app = renderStreetball();
+    const app = renderApp();
+    startGame('Streetball');
     advanceTime(2000);
     setForeground(app, false);
     advanceTime(30_000);
@@ -169,6 +179,14 @@ describe('the result', () => {
     expect(screen.getByRole('heading', { name: 'New best!' })).toBeOnTheScreen();
   });
 
+  it('labels one hit in the singular', () => {
+    renderStreetball();
+
+    playAnswers([true, ...THREE_STRIKES]);
+
+    expect(screen.getByLabelText('Hit: 1')).toBeOnTheScreen();
+  });
+
   it('lists the missed items with their audio', () => {
     renderStreetball();
 
@@ -190,6 +208,14 @@ describe('the result', () => {
 });
 
 describe('a practice', () => {
+  function missEveryPitch() {
+    for (let pitchIndex = 0; pitchIndex < PRACTICE_PITCH_COUNT; pitchIndex += 1) {
+      answerQuestion(false);
+      pressButton('Next pitch');
+    }
+    finishFeedback();
+  }
+
   it('has no timeout', () => {
     renderStreetball('Practice');
 
@@ -198,16 +224,19 @@ describe('a practice', () => {
     expect(screen.getByRole('button', { name: 'Next pitch' })).toBeDisabled();
   });
 
-  it('ends after 10 pitches, whatever the misses, and stores no result', () => {
-    const app = renderStreetball('Practice');
+  it('ends after 10 pitches, whatever the misses', () => {
+    renderStreetball('Practice');
 
-    for (let pitchIndex = 0; pitchIndex < PRACTICE_PITCH_COUNT; pitchIndex += 1) {
-      answerQuestion(false);
-      pressButton('Next pitch');
-    }
-    finishFeedback();
+    missEveryPitch();
 
     expect(screen.getByLabelText('Pitches: 10')).toBeOnTheScreen();
+  });
+
+  it('stores no result', () => {
+    const app = renderStreetball('Practice');
+
+    missEveryPitch();
+
     expect(app.getSessionRecords()).toEqual([]);
   });
 });

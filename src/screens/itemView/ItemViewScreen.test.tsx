@@ -23,19 +23,21 @@ it('shows the target language in poster type', () => {
 it('swaps the large language for the other person', () => {
   openItemView();
 
-  pressButton('Show the English large');
+  pressButton('Show the English in large type');
 
   expect(screen.getByRole('heading', { name: item.en })).toBeOnTheScreen();
 });
 
-it('plays at normal speed and slowly', () => {
+it.each([
+  ['Play', 1],
+  ['Play slowly', 0.7],
+])('plays the clip on %s at rate %d', (label, rate) => {
   const { audioPlayer } = openItemView();
 
-  pressButton(`Play: ${item.es}`);
-  pressButton(`Play slowly: ${item.es}`);
+  pressButton(`${label}: ${item.es}`);
 
-  expect(audioPlayer.playedFiles).toEqual([item.audioEs, item.audioEs]);
-  expect(audioPlayer.playedRates).toEqual([1, 0.7]);
+  expect(audioPlayer.playedFiles).toEqual([item.audioEs]);
+  expect(audioPlayer.playedRates).toEqual([rate]);
 });
 
 it('keeps the screen awake until it is closed', () => {

@@ -14,7 +14,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { StarButton } from '../../components/StarButton';
 import { ThemedText } from '../../components/ThemedText';
-import { getLocalized } from '../../domain/language';
+import { getLocalized, type Language } from '../../domain/language';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLanguages } from '../../hooks/useLanguages';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -22,15 +22,21 @@ import { useRuntime } from '../../hooks/useRuntime';
 /** A longer word does not fit across a 320-point screen in the poster size. */
 const MAX_POSTER_WORD_LENGTH = 11;
 
+type ItemViewScreenProps = StaticScreenProps<{
+  itemId: string;
+  /** The language that is large on opening. Defaults to the target language. */
+  largeLanguage?: Language;
+}>;
+
 /** One item in very large type, to hand to the other person. */
-export function ItemViewScreen({ route }: StaticScreenProps<{ itemId: string }>): ReactElement {
+export function ItemViewScreen({ route }: ItemViewScreenProps): ReactElement {
   const { t } = useTranslation();
   const item = useRuntime().catalog.getItem(route.params.itemId);
   const { base, target } = useLanguages();
-  const [isSwapped, setIsSwapped] = useState(false);
+  const [largeLanguage, setLargeLanguage] = useState(route.params.largeLanguage ?? target);
   useKeepAwake();
 
-  const [largeLanguage, smallLanguage] = isSwapped ? [base, target] : [target, base];
+  const smallLanguage = largeLanguage === target ? base : target;
   const text = item[largeLanguage];
   const file = getLocalized(item, 'audio', largeLanguage);
   const hasLongWord = text.split(' ').some((word) => word.length > MAX_POSTER_WORD_LENGTH);
@@ -43,7 +49,7 @@ export function ItemViewScreen({ route }: StaticScreenProps<{ itemId: string }>)
           <IconButton
             icon={ArrowUpDown}
             label={t('itemView.swap', { language: t(`common.languages.${smallLanguage}`) })}
-            onPress={() => setIsSwapped(!isSwapped)}
+            onPress={() => setLargeLanguage(smallLanguage)}
           />
           <StarButton item={item} />
         </ScreenHeader>

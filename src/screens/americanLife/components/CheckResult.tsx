@@ -11,8 +11,8 @@ import { calculateGrade } from '../../../domain/lifeCheck';
 import { countCorrect } from '../../../domain/quiz';
 import { calculateSessionXp } from '../../../domain/xp';
 import { useLanguages } from '../../../hooks/useLanguages';
+import { useNextTopic } from '../../../hooks/useNextTopic';
 import { TopicIllustration } from '../art/TopicIllustration';
-import { useNextTopic } from '../useNextTopic';
 
 const ILLUSTRATION_SIZE = 104;
 

@@ -6,6 +6,7 @@ import { Badge } from '../../../components/Badge';
 import { IllustratedRow } from '../../../components/IllustratedRow';
 import type { LifeTopic } from '../../../domain/content';
 import { getLocalized } from '../../../domain/language';
+import { isTopicCompleted } from '../../../domain/lifeCheck';
 import { useLanguages } from '../../../hooks/useLanguages';
 import { TopicIllustration } from '../art/TopicIllustration';
 
@@ -13,7 +14,7 @@ const ILLUSTRATION_SIZE = 72;
 
 interface TopicRowProps {
   topic: LifeTopic;
-  /** Undefined until the topic's check is completed. */
+  /** Undefined until the topic's check is taken. */
   bestScore: number | undefined;
   isNext: boolean;
 }
@@ -27,6 +28,7 @@ export const TopicRow = memo(function TopicRow({
   const navigation = useNavigation();
   const { base } = useLanguages();
   const total = topic.questions.length;
+  const scoreKey = isTopicCompleted(topic, bestScore) ? 'completedScore' : 'bestScore';
 
   return (
     <IllustratedRow
@@ -39,7 +41,7 @@ export const TopicRow = memo(function TopicRow({
       {bestScore !== undefined && (
         <Badge
           tone={bestScore === total ? 'reward' : 'neutral'}
-          label={t('americanLife.bestScore', { score: bestScore, total })}
+          label={t(`americanLife.${scoreKey}`, { score: bestScore, total })}
         />
       )}
     </IllustratedRow>

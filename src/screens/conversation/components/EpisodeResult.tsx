@@ -58,7 +58,10 @@ export function EpisodeResult({
         label: t('conversation.result.firstTry'),
         value: `${firstTryCount}/${turnCount}`,
       }}
-      secondaryStatistic={{ label: t('conversation.result.mistakes'), value: mistakeCount }}
+      secondaryStatistic={{
+        label: t('conversation.result.mistakes', { count: mistakeCount }),
+        value: mistakeCount,
+      }}
       xpEarned={calculateSessionXp('conversation', firstTryCount)}
       secondaryAction={nextAction ? episodesAction : homeAction}
       primaryAction={nextAction ?? episodesAction}

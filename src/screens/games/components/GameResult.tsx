@@ -32,7 +32,10 @@ export function GameResult({ game, onAgain }: GameResultProps): ReactElement {
     : {
         title: t(isNewBest ? 'games.result.newBest' : ordinaryTitle),
         isCelebration: isNewBest,
-        primaryStatistic: { label: t(`games.${gameId}.points`), value: score.points },
+        primaryStatistic: {
+          label: t(`games.${gameId}.resultPoints`, { count: score.points }),
+          value: score.points,
+        },
         secondaryStatistic: {
           label: t('games.result.best'),
           value: Math.max(score.points, previousBest),

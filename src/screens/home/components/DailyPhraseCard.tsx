@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ItemLink } from '../../../components/ItemLink';
+import { ItemText } from '../../../components/ItemText';
 import { PlayButton } from '../../../components/PlayButton';
 import { ThemedText } from '../../../components/ThemedText';
 import { selectDailyPhrase } from '../../../domain/dailyPhrase';
@@ -25,12 +26,7 @@ export function DailyPhraseCard(): ReactElement {
         <ThemedText variant="caption" color="foregroundMuted">
           {t('home.dailyPhrase')}
         </ThemedText>
-        <ThemedText variant="heading" language={target}>
-          {item[target]}
-        </ThemedText>
-        <ThemedText variant="detail" color="foregroundMuted">
-          {item[base]}
-        </ThemedText>
+        <ItemText item={item} languages={{ base, target }} targetVariant="heading" />
       </ItemLink>
       <PlayButton variant="raised" file={getLocalized(item, 'audio', target)} text={item[target]} />
     </View>

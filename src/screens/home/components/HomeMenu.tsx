@@ -13,6 +13,7 @@ import { MenuItem } from '../../../components/MenuItem';
 import { getLocalized } from '../../../domain/language';
 import { useLanguages } from '../../../hooks/useLanguages';
 import { useMasteredCount } from '../../../hooks/useMasteredCount';
+import { useNextTopic } from '../../../hooks/useNextTopic';
 import { useProgress } from '../../../hooks/useProgress';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSetting } from '../../../hooks/useSetting';
@@ -26,7 +27,7 @@ function CategoriesMenuItem(): ReactElement {
     <MenuItem
       icon={LayoutList}
       title={t('home.categories.title')}
-      subtitle={t('home.categories.subtitle', { mastered, total })}
+      subtitle={t('browse.mastered', { mastered, total })}
       onPress={() => navigation.navigate('Tabs', { screen: 'Categories' })}
     />
   );
@@ -35,11 +36,10 @@ function CategoriesMenuItem(): ReactElement {
 export function HomeMenu(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { lifeTopics } = useRuntime().catalog;
   const { base } = useLanguages();
-  const { gameBests, lifeTopics: topicResults } = useProgress((state) => state.results);
+  const gameBests = useProgress((state) => state.results.gameBests);
   const hasAmericanLife = useSetting('showAmericanLife') || base === 'es';
-  const nextTopic = lifeTopics.find((topic) => topicResults[topic.id] === undefined);
+  const nextTopic = useNextTopic();
 
   return (
     <MenuGroup>

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SpringPressable } from '../../../components/SpringPressable';
+import { HeroButton } from '../../../components/HeroButton';
 import { ThemedIcon } from '../../../components/ThemedIcon';
-import { ThemedText } from '../../../components/ThemedText';
 import type { Item } from '../../../domain/content';
 import { getLocalized } from '../../../domain/language';
 import { getItemProgress, isSeen, type ProgressByItemId } from '../../../domain/mastery';
@@ -15,7 +14,6 @@ import { useCurrentCategory } from '../../../hooks/useCurrentCategory';
 import { useLanguages } from '../../../hooks/useLanguages';
 import { useProgress } from '../../../hooks/useProgress';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { SHADOWS } from '../../../theme/tokens';
 
 function getSessionKind(
   categoryItems: readonly Item[],
@@ -40,22 +38,17 @@ export function TrainingButton(): ReactElement {
   const sessionKind = getSessionKind(categoryItems, itemProgress);
 
   return (
-    <SpringPressable
+    <HeroButton
+      title={t('home.training.title')}
+      subtitle={t(`home.training.${sessionKind}`, {
+        category: getLocalized(category, 'name', base),
+      })}
+      icon={
+        <View className="pl-0.5">
+          <ThemedIcon icon={Play} color="primary" fill="primary" size={18} />
+        </View>
+      }
       onPress={() => navigation.navigate('Training', { source: { type: 'review' } })}
-      className="flex-row items-center gap-3 rounded-card bg-primary p-5"
-      style={SHADOWS.primary}
-    >
-      <View className="flex-1 gap-0.5">
-        <ThemedText variant="heading" color="onPrimary">
-          {t('home.training.title')}
-        </ThemedText>
-        <ThemedText variant="detail" color="onPrimary">
-          {t(`home.training.${sessionKind}`, { category: getLocalized(category, 'name', base) })}
-        </ThemedText>
-      </View>
-      <View className="h-11 w-11 items-center justify-center rounded-full bg-on-primary pl-0.5">
-        <ThemedIcon icon={Play} color="primary" fill="primary" size={18} />
-      </View>
-    </SpringPressable>
+    />
   );
 }

@@ -21,22 +21,22 @@ import type { SessionRecord } from '../../../store/schema';
 import { useDateFormatter } from '../useDateFormatter';
 
 const SESSION_FORMATS = {
-  training: { icon: Dumbbell, scoreUnit: 'answers' },
-  driving: { icon: CarFront, scoreUnit: 'phrases' },
-  streetball: { icon: Target, scoreUnit: 'hits' },
-  bases: { icon: Diamond, scoreUnit: 'runs' },
-  derby: { icon: Timer, scoreUnit: 'homeRuns' },
-  conversation: { icon: MessageCircle, scoreUnit: 'answers' },
-  life: { icon: Landmark, scoreUnit: 'answers' },
-  listening: { icon: Ear, scoreUnit: 'answers' },
-} as const satisfies Record<SessionType, { icon: LucideIcon; scoreUnit: string }>;
+  training: { icon: Dumbbell, nameKey: 'progress.sessions.training', scoreUnit: 'answers' },
+  driving: { icon: CarFront, nameKey: 'home.driving.title', scoreUnit: 'phrases' },
+  streetball: { icon: Target, nameKey: 'games.streetball.name', scoreUnit: 'hits' },
+  bases: { icon: Diamond, nameKey: 'games.bases.name', scoreUnit: 'runs' },
+  derby: { icon: Timer, nameKey: 'games.derby.name', scoreUnit: 'homeRuns' },
+  conversation: { icon: MessageCircle, nameKey: 'games.conversation.name', scoreUnit: 'answers' },
+  life: { icon: Landmark, nameKey: 'americanLife.title', scoreUnit: 'answers' },
+  listening: { icon: Ear, nameKey: 'home.listening.title', scoreUnit: 'answers' },
+} as const satisfies Record<SessionType, { icon: LucideIcon; nameKey: string; scoreUnit: string }>;
 
 export function SessionRow({ record }: { record: SessionRecord }): ReactElement {
   const { t } = useTranslation();
   const { catalog, services } = useRuntime();
   const { base } = useLanguages();
   const formatDate = useDateFormatter();
-  const { icon, scoreUnit } = SESSION_FORMATS[record.type];
+  const { icon, nameKey, scoreUnit } = SESSION_FORMATS[record.type];
   // `getCategory` would throw for the id of a category that is no longer bundled.
   const category = catalog.categories.find(({ id }) => id === record.categoryId);
   const details = [
@@ -51,7 +51,7 @@ export function SessionRow({ record }: { record: SessionRecord }): ReactElement 
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <ThemedText variant="label" className="shrink">
-            {t(`progress.sessions.types.${record.type}`)}
+            {t(nameKey)}
           </ThemedText>
           <ThemedText variant="detailStrong" color="onRewardContainer">
             {t('progress.sessions.xpEarned', { xp: record.xpEarned })}

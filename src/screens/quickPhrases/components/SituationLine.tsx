@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { SpeakerAvatar } from '../../../components/art/SpeakerAvatar';
 import { ItemLink } from '../../../components/ItemLink';
+import { ItemText } from '../../../components/ItemText';
 import { PlayButton } from '../../../components/PlayButton';
 import { ThemedText } from '../../../components/ThemedText';
 import type { Item } from '../../../domain/content';
@@ -41,12 +42,7 @@ export function SituationLine({ item, speaker, isFirstSpeaker }: SituationLinePr
           <ThemedText variant="caption" color="foregroundMuted">
             {t(`common.speakers.${speaker}`)}
           </ThemedText>
-          <ThemedText variant="label" language={target}>
-            {item[target]}
-          </ThemedText>
-          <ThemedText variant="detail" color="foregroundMuted">
-            {item[base]}
-          </ThemedText>
+          <ItemText item={item} languages={{ base, target }} />
         </ItemLink>
         <PlayButton
           variant="plain"
