@@ -7,7 +7,7 @@ import { BrowserTimePicker } from './BrowserTimePicker';
 import { createFakeReminders } from './fakeReminders';
 
 function ignoreCall(): void {
-  // The preview has no screen lock, vibration motor, splash screen or native controls.
+  // The preview has no screen lock, vibration motor, splash screen, Back button or native controls.
 }
 
 export function createBrowserServices(storage: Storage): Services {
@@ -22,6 +22,7 @@ export function createBrowserServices(storage: Storage): Services {
     random: Math.random,
     deviceLocale: navigator.language,
     hideSplashScreen: ignoreCall,
+    redirectBackToExit: () => ignoreCall,
     setNativeAppearance: ignoreCall,
     TimePicker: BrowserTimePicker,
   };

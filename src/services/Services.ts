@@ -43,6 +43,8 @@ export interface Services {
   /** A BCP 47 tag such as `es-DO`. */
   deviceLocale: string;
   hideSplashScreen(): void;
+  /** Makes Android's Back leave the app instead of navigating. Returns the function that undoes it. */
+  redirectBackToExit(): () => void;
   /** Applies to the system's own controls inside the app, such as the time picker. */
   setNativeAppearance(appearance: Appearance): void;
   TimePicker: ComponentType<TimePickerProps>;

@@ -23,6 +23,7 @@ export function createFakeServices() {
     random: createSeededRandom(),
     deviceLocale: 'en-US',
     hideSplashScreen: jest.fn(),
+    redirectBackToExit: jest.fn(() => jest.fn()),
     setNativeAppearance: jest.fn(),
     TimePicker: FakeTimePicker,
   } satisfies Services;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeProgressStore } from '../../../test/fakes/fakeProgressStore';
 import { pressButton, renderApp } from '../../../test/renderApp';
@@ -72,4 +72,16 @@ it('does not reset without the typed word', () => {
   typeResetWord('rese');
 
   expect(screen.getByRole('button', { name: 'Erase everything' })).toBeDisabled();
+});
+
+it("keeps Android's Back from the covered screen until Retry succeeds", () => {
+  const { actions, services } = renderApp();
+  services.progressStore.failNext('write');
+  act(() => actions.awardAnswerXp());
+  const restoreBack = services.redirectBackToExit.mock.results[0].value;
+  expect(restoreBack).not.toHaveBeenCalled();
+
+  pressButton('Retry');
+
+  expect(restoreBack).toHaveBeenCalled();
 });

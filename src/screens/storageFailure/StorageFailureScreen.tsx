@@ -18,7 +18,7 @@ const FAILURE_ICONS = { corrupt: CloudRain, newerVersion: Download };
 
 export function StorageFailureScreen({ failure }: { failure: StorageFailure }): ReactElement {
   const { t } = useTranslation();
-  const { progress } = useRuntime();
+  const { progress, services } = useRuntime();
   const showSnackbar = useSnackbar();
   const [isResetOpen, setIsResetOpen] = useState(false);
   const message = t(`storage.${failure}Message`);
@@ -26,6 +26,8 @@ export function StorageFailureScreen({ failure }: { failure: StorageFailure }): 
   useAnnouncement(message);
   // A field on the covered screen may still have the focus.
   useEffect(() => Keyboard.dismiss(), []);
+  // Back would otherwise close the covered screen, and with it an unsaved note or a paused drive.
+  useEffect(() => services.redirectBackToExit(), [services]);
 
   function retryStorage(): void {
     progress.retryStorage();

@@ -1,5 +1,5 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Appearance, Platform } from 'react-native';
+import { Appearance, BackHandler, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
 
@@ -11,6 +11,15 @@ import { IosTimePicker } from './IosTimePicker';
 import { createMmkvProgressStore } from './mmkvProgressStore';
 import { createNotifeeReminders } from './notifeeReminders';
 import { createTrackPlayerAudioPlayer } from './trackPlayerAudioPlayer';
+
+/** The newest listener runs first, and returning true keeps the event from the navigator's. */
+function redirectBackToExit(): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    BackHandler.exitApp();
+    return true;
+  });
+  return () => subscription.remove();
+}
 
 export function createNativeServices(): Services {
   return {
@@ -28,6 +37,7 @@ export function createNativeServices(): Services {
     // iOS reports Spanish only because Info.plist lists it in CFBundleLocalizations.
     deviceLocale: new Intl.DateTimeFormat().resolvedOptions().locale,
     hideSplashScreen: () => void BootSplash.hide({ fade: true }),
+    redirectBackToExit,
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
