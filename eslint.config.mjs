@@ -92,10 +92,18 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['scripts/benchmark/pageProbes.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['src/**', 'index.js'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXText[value=/[A-Za-z]/]',
+          message: 'Text for users belongs in src/i18n/strings, in both languages.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'].map((name) => ({

@@ -78,7 +78,7 @@ describe('the quiz', () => {
 
     const { wrong } = answerQuestion(false);
 
-    expect(screen.getByText(`You picked “${wrong.en}”`)).toBeOnTheScreen();
+    expect(screen.getByText(`That means “${wrong.en}”`)).toBeOnTheScreen();
   });
 
   it('records one answer for two taps before a render', () => {
