@@ -35,20 +35,24 @@ export function ChatBubble({ utterance, side, speaker }: ChatBubbleProps): React
           <SpeakerAvatar speaker={speaker} size={AVATAR_SIZE} />
         </View>
       )}
-      <View className={`shrink flex-row rounded-t-card pl-4 ${bubbleClassName}`}>
-        <View className="shrink gap-0.5 py-3">
-          <ThemedText variant="label" language={target}>
+      <View className={`shrink rounded-t-card pb-3 pl-4 ${bubbleClassName}`}>
+        <View className="flex-row justify-between">
+          <ThemedText variant="label" language={target} className="shrink pt-3">
             {utterance[target]}
           </ThemedText>
+          <View className="-mb-3">
+            <PlayButton
+              variant="plain"
+              file={getLocalized(utterance, 'audio', target)}
+              text={utterance[target]}
+            />
+          </View>
+        </View>
+        <View className="pointer-events-none pr-4 pt-0.5">
           <ThemedText variant="detail" color="foregroundMuted">
             {utterance[base]}
           </ThemedText>
         </View>
-        <PlayButton
-          variant="plain"
-          file={getLocalized(utterance, 'audio', target)}
-          text={utterance[target]}
-        />
       </View>
     </View>
   );

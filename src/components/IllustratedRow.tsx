@@ -4,9 +4,6 @@ import { View } from 'react-native';
 import { BasePressable } from './BasePressable';
 import { ThemedText } from './ThemedText';
 
-/** The illustration narrows the column, so larger text would break inside its words. */
-const MAX_TEXT_SCALE = 1.6;
-
 interface IllustratedRowProps {
   illustration: ReactNode;
   title: string;
@@ -31,18 +28,10 @@ export function IllustratedRow({
       {illustration}
       <View className="flex-1 items-start justify-center gap-1.5">
         <View className="gap-0.5 self-stretch">
-          <ThemedText
-            variant="label"
-            color={disabled ? 'foregroundMuted' : 'foreground'}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
+          <ThemedText variant="labelCompact" color={disabled ? 'foregroundMuted' : 'foreground'}>
             {title}
           </ThemedText>
-          <ThemedText
-            variant="detail"
-            color="foregroundMuted"
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
+          <ThemedText variant="detailCompact" color="foregroundMuted">
             {subtitle}
           </ThemedText>
         </View>

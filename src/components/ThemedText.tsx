@@ -15,6 +15,9 @@ const VARIANTS = {
   detail: { size: 'detail', className: 'font-regular text-detail' },
   detailStrong: { size: 'detail', className: 'font-semibold text-detail' },
   caption: { size: 'caption', className: 'font-medium text-caption' },
+  headingCompact: { size: 'headingCompact', className: 'font-bold text-heading-compact' },
+  labelCompact: { size: 'labelCompact', className: 'font-semibold text-label-compact' },
+  detailCompact: { size: 'detailCompact', className: 'font-regular text-detail-compact' },
   compact: { size: 'compact', className: 'font-semibold text-compact' },
   scoreHuge: { size: 'scoreHuge', className: 'font-score text-score-huge' },
   scoreLarge: { size: 'scoreLarge', className: 'font-score text-score-large' },
@@ -24,7 +27,7 @@ const VARIANTS = {
 
 export type TextVariant = keyof typeof VARIANTS;
 
-export interface ThemedTextProps extends TextProps {
+export interface ThemedTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
   variant?: TextVariant;
   color?: ColorRole;
   /** Selects the screen reader's voice for text that is not in the interface language. */

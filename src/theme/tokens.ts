@@ -99,7 +99,10 @@ export const TEXT_SIZES = {
   body: { fontSize: 16, lineHeight: 23, maxScale: 2 },
   detail: { fontSize: 14, lineHeight: 20, maxScale: 2 },
   caption: { fontSize: 12, lineHeight: 16, maxScale: 2 },
-  /** For a caption in a space that cannot grow, such as a ring or the tab bar. */
+  /** The compact sizes are for spaces that cannot grow: a ring, a bar, a column beside a picture. */
+  headingCompact: { fontSize: 20, lineHeight: 26, maxScale: 1.2 },
+  labelCompact: { fontSize: 16, lineHeight: 22, maxScale: 1.6 },
+  detailCompact: { fontSize: 14, lineHeight: 20, maxScale: 1.6 },
   compact: { fontSize: 12, lineHeight: 16, maxScale: 1.2 },
   scoreHuge: { fontSize: 120, lineHeight: 132, maxScale: 1 },
   scoreLarge: { fontSize: 40, lineHeight: 46, maxScale: 1.2 },

@@ -6,7 +6,6 @@ import { SpeakerAvatar } from '../../../components/art/SpeakerAvatar';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ThemedText } from '../../../components/ThemedText';
 import type { Episode } from '../../../domain/content';
-import { TEXT_SIZES } from '../../../theme/tokens';
 import { useEpisodeTitle } from '../useEpisodeTitle';
 
 const AVATAR_SIZE = 40;
@@ -19,12 +18,7 @@ export function ChatHeader({ episode }: { episode: Episode }): ReactElement {
       <ScreenHeader exit="close">
         <SpeakerAvatar speaker="coach" size={AVATAR_SIZE} />
         <View className="flex-1 pl-3">
-          <ThemedText
-            variant="label"
-            role="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={TEXT_SIZES.compact.maxScale}
-          >
+          <ThemedText variant="labelCompact" role="heading" numberOfLines={1}>
             {t('conversation.coachName')}
           </ThemedText>
           <ThemedText variant="compact" color="foregroundMuted" numberOfLines={1}>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { ThemedText } from '../../../components/ThemedText';
 import type { Utterance } from '../../../domain/content';
 import { useLanguages } from '../../../hooks/useLanguages';
-import { TEXT_SIZES } from '../../../theme/tokens';
 import { getBodyMarker } from '../bodyMarkers';
 import { useSkyColor } from './FieldBackdrop';
 import { MarkerDot } from './MarkerDot';
@@ -36,9 +35,7 @@ export const ComplaintSummary = memo(function ComplaintSummary({
         </View>
       </View>
       <View className="flex-1 justify-center gap-1">
-        <ThemedText variant="heading" maxFontSizeMultiplier={TEXT_SIZES.title.maxScale}>
-          {complaint[base]}
-        </ThemedText>
+        <ThemedText variant="headingCompact">{complaint[base]}</ThemedText>
         <ThemedText variant="detail" color="foregroundMuted" language={target}>
           {complaint[target]}
         </ThemedText>

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ThemedText } from '../../../components/ThemedText';
-import { TEXT_SIZES } from '../../../theme/tokens';
 
 interface PainHeaderProps {
   title: string;
@@ -14,12 +13,7 @@ interface PainHeaderProps {
 export function PainHeader({ title, children }: PainHeaderProps): ReactElement {
   return (
     <ScreenHeader>
-      <ThemedText
-        variant="heading"
-        role="heading"
-        maxFontSizeMultiplier={TEXT_SIZES.compact.maxScale}
-        className="flex-1"
-      >
+      <ThemedText variant="headingCompact" role="heading" className="flex-1">
         {title}
       </ThemedText>
       {children}
