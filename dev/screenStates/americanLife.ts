@@ -55,14 +55,6 @@ export const americanLifeStates: ScreenState[] = [
       await app.page.getByRole('button').last().scrollIntoViewIfNeeded();
     },
   },
-  {
-    name: 'life-topics-failed',
-    scenario: 'americanLife',
-    async reach(app) {
-      await completeCheck(app, 3);
-      await app.pressControl(app.t('americanLife.topics'));
-    },
-  },
   { name: 'life-lesson-reading', scenario: 'americanLife', reach: playFirstSection },
   { name: 'life-lesson-muted', scenario: 'americanLifeMissingAudio', reach: playFirstSection },
   {

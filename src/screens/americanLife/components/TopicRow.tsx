@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { IllustratedRow } from '../../../components/IllustratedRow';
@@ -37,12 +38,16 @@ export const TopicRow = memo(function TopicRow({
       subtitle={getLocalized(topic, 'summary', base)}
       onPress={() => navigation.navigate('LifeLesson', { topicId: topic.id })}
     >
-      {isNext && <Badge tone="primary" label={t('americanLife.upNext')} />}
-      {bestScore !== undefined && (
-        <Badge
-          tone={bestScore === total ? 'reward' : 'neutral'}
-          label={t(`americanLife.${scoreKey}`, { score: bestScore, total })}
-        />
+      {(isNext || bestScore !== undefined) && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {isNext && <Badge tone="primary" label={t('americanLife.upNext')} />}
+          {bestScore !== undefined && (
+            <Badge
+              tone={bestScore === total ? 'reward' : 'neutral'}
+              label={t(`americanLife.${scoreKey}`, { score: bestScore, total })}
+            />
+          )}
+        </View>
       )}
     </IllustratedRow>
   );
