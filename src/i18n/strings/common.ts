@@ -70,7 +70,7 @@ export const es: typeof en = {
     coach: 'Entrenador',
     player: 'Jugador',
     teammate: 'Compañero',
-    trainer: 'Terapeuta',
+    trainer: 'El trainer',
     umpire: 'Ampáyer',
     reporter: 'Periodista',
     clerk: 'Quien atiende',

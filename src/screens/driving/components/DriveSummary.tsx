@@ -29,7 +29,10 @@ export function DriveSummary({ result }: { result: DrivingResult }): ReactElemen
         label: t('driving.result.lessons', { count: completedLessonCount }),
         value: completedLessonCount,
       }}
-      secondaryStatistic={{ label: t('driving.result.heardCount'), value: heardItems.length }}
+      secondaryStatistic={{
+        label: t('driving.result.heardCount', { count: heardItems.length }),
+        value: heardItems.length,
+      }}
       xpEarned={xpEarned}
       secondaryAction={homeAction}
       primaryAction={{ label: t('driving.result.again'), onPress: navigation.goBack }}

@@ -37,7 +37,7 @@ const AnswerTile = memo(function AnswerTile({
       aria-checked={isSelected}
       aria-label={label}
       onPress={() => onToggle(question, answer.id)}
-      className={`p-[3px] ${isScale ? 'w-[16.6%]' : 'min-w-[50%] max-w-full grow'}`}
+      className={`p-[3px] ${isScale ? 'w-[16.6%] min-w-12' : 'min-w-[50%] max-w-full grow'}`}
     >
       <View
         className={`min-h-12 grow justify-center rounded-control ${surfaceClassName} ${isScale ? 'items-center' : 'px-3 py-2'}`}
