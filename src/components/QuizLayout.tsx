@@ -7,6 +7,7 @@ import type { QuizQuestion } from '../domain/quiz';
 import type { Quiz } from '../hooks/useQuiz';
 import { useScrollReset } from '../hooks/useScrollReset';
 import { AnswerOption, getAnswerStatus } from './AnswerOption';
+import { DeferredContent } from './DeferredContent';
 import { FeedbackPanel } from './FeedbackPanel';
 import { ScreenLayout } from './ScreenLayout';
 import { ThemedText } from './ThemedText';
@@ -38,17 +39,19 @@ export function QuizLayout({
 
   return (
     <ScreenLayout
-      header={header}
+      header={<DeferredContent>{header}</DeferredContent>}
       scrollRef={scrollRef}
       contentClassName="pt-5"
       footer={
-        pickedIndex !== null && (
-          <FeedbackPanel
-            isCorrect={pickedIndex === correctIndex}
-            lines={feedbackLines}
-            onContinue={quiz.continueQuiz}
-          />
-        )
+        <DeferredContent>
+          {pickedIndex !== null && (
+            <FeedbackPanel
+              isCorrect={pickedIndex === correctIndex}
+              lines={feedbackLines}
+              onContinue={quiz.continueQuiz}
+            />
+          )}
+        </DeferredContent>
       }
     >
       <ThemedText variant="detail" color="foregroundMuted">

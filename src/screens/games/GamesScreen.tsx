@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { SpeakerPortrait } from '../../components/art/SpeakerAvatar';
 import { Badge } from '../../components/Badge';
+import { DeferredMount } from '../../components/DeferredMount';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { countCompletedEpisodes } from '../../domain/conversation';
@@ -45,27 +46,29 @@ export function GamesScreen(): ReactElement {
       <View onLayout={measureLine}>
         <ScreenTitle title={t('common.tabs.games')} />
       </View>
-      <View className="flex-row flex-wrap gap-3">
-        {SCORED_GAMES.map(({ gameId, routeName }) => (
+      <DeferredMount>
+        <View className="flex-row flex-wrap gap-3">
+          {SCORED_GAMES.map(({ gameId, routeName }) => (
+            <GameTile
+              key={gameId}
+              name={t(`games.${gameId}.name`)}
+              tagline={t(`games.${gameId}.tagline`)}
+              picture={<GamePicture gameId={gameId} />}
+              badge={<BestScoreBadge gameId={gameId} />}
+              isFullWidth={isLargeText}
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ))}
           <GameTile
-            key={gameId}
-            name={t(`games.${gameId}.name`)}
-            tagline={t(`games.${gameId}.tagline`)}
-            picture={<GamePicture gameId={gameId} />}
-            badge={<BestScoreBadge gameId={gameId} />}
+            name={t('games.conversation.name')}
+            tagline={t('games.conversation.tagline')}
+            picture={<SpeakerPortrait speaker="coach" />}
+            badge={<CompletedEpisodesBadge />}
             isFullWidth={isLargeText}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => navigation.navigate('Episodes')}
           />
-        ))}
-        <GameTile
-          name={t('games.conversation.name')}
-          tagline={t('games.conversation.tagline')}
-          picture={<SpeakerPortrait speaker="coach" />}
-          badge={<CompletedEpisodesBadge />}
-          isFullWidth={isLargeText}
-          onPress={() => navigation.navigate('Episodes')}
-        />
-      </View>
+        </View>
+      </DeferredMount>
     </ScreenLayout>
   );
 }

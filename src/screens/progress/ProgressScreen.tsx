@@ -1,6 +1,7 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeferredMount } from '../../components/DeferredMount';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { GoalCalendar } from './components/GoalCalendar';
@@ -11,21 +12,17 @@ import { Statistics } from './components/Statistics';
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
-  // False in the first render only, so that the tab paints before the long sections mount.
-  const showsSections = useDeferredValue(true, false);
 
   return (
     <ScreenLayout isTab contentClassName="gap-5 pt-4">
       <ScreenTitle title={t('common.tabs.progress')} />
-      <Statistics />
-      {showsSections && (
-        <>
-          <GoalCalendar />
-          <LongestStreak />
-          <RankLadder />
-          <RecentSessions />
-        </>
-      )}
+      <DeferredMount>
+        <Statistics />
+        <GoalCalendar />
+        <LongestStreak />
+        <RankLadder />
+        <RecentSessions />
+      </DeferredMount>
     </ScreenLayout>
   );
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { type ListRenderItem, View } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
+import { DeferredMount } from '../../../components/DeferredMount';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScreenLayout } from '../../../components/ScreenLayout';
@@ -38,8 +39,6 @@ export function SourceLayout({
   const navigation = useNavigation();
   const name = useSourceName(source);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
-  // The first frame has no rows. They render while the screen slides in.
-  const deferredItems = useDeferredValue(items, []);
   // The editor is outside the list, which may unmount a row and would take the draft with it.
   const [editedItem, setEditedItem] = useState<Item | null>(null);
   const renderItem = useCallback<ListRenderItem<Item>>(
@@ -71,18 +70,20 @@ export function SourceLayout({
         </ScreenFooter>
       }
     >
-      <ItemList
-        items={deferredItems}
-        initialRowCount={INITIAL_ROW_COUNT}
-        renderItem={renderItem}
-        onScroll={(offsetY) => setIsTitleHidden(offsetY > TITLE_SCROLL_OFFSET)}
-        header={
-          <View className="gap-3 pb-2">
-            {heading}
-            <PracticeChips source={source} disabled={isPracticeDisabled} />
-          </View>
-        }
-      />
+      <DeferredMount>
+        <ItemList
+          items={items}
+          initialRowCount={INITIAL_ROW_COUNT}
+          renderItem={renderItem}
+          onScroll={(offsetY) => setIsTitleHidden(offsetY > TITLE_SCROLL_OFFSET)}
+          header={
+            <View className="gap-3 pb-2">
+              {heading}
+              <PracticeChips source={source} disabled={isPracticeDisabled} />
+            </View>
+          }
+        />
+      </DeferredMount>
       {editedItem && <NoteEditor item={editedItem} onClose={() => setEditedItem(null)} />}
     </ScreenLayout>
   );

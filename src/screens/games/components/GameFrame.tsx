@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
+import { DeferredContent } from '../../../components/DeferredContent';
 import { IconButton } from '../../../components/IconButton';
 import { LeaveConfirmation } from '../../../components/LeaveConfirmation';
 import { Scoreboard } from '../../../components/Scoreboard';
@@ -69,26 +70,30 @@ function PlayLayout({
       isScrollable={false}
       footer={!isPaused && footer}
       header={
-        <ScreenHeader exit="close">
-          <Scoreboard
-            className="flex-1"
-            contentClassName="min-h-11 flex-row items-center justify-between gap-2 px-3"
-          >
-            {readings}
-          </Scoreboard>
-          <View className="w-12">
-            {!isPaused && !isEnding && (
-              <IconButton icon={Pause} label={t('games.pause.open')} onPress={pauseGame} />
-            )}
-          </View>
-        </ScreenHeader>
+        <DeferredContent>
+          <ScreenHeader exit="close">
+            <Scoreboard
+              className="flex-1"
+              contentClassName="min-h-11 flex-row items-center justify-between gap-2 px-3"
+            >
+              {readings}
+            </Scoreboard>
+            <View className="w-12">
+              {!isPaused && !isEnding && (
+                <IconButton icon={Pause} label={t('games.pause.open')} onPress={pauseGame} />
+              )}
+            </View>
+          </ScreenHeader>
+        </DeferredContent>
       }
     >
       <View style={[styles.scene, !hasKeyboard && styles.sceneMinimum]}>
-        {scene}
-        {call !== undefined && (
-          <CallBanner key={call} text={call} isReward={isCorrect || finalCall !== undefined} />
-        )}
+        <DeferredContent>
+          {scene}
+          {call !== undefined && (
+            <CallBanner key={call} text={call} isReward={isCorrect || finalCall !== undefined} />
+          )}
+        </DeferredContent>
       </View>
       <ScrollView
         ref={scrollRef}

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../../components/ActionButton';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { getElement } from '../../../domain/arrays';
@@ -56,7 +57,11 @@ export function VocabularyStep({ cards, onFinish }: VocabularyStepProps): ReactE
     <ScreenLayout
       scrollRef={scrollRef}
       contentClassName="pb-8 pt-4"
-      header={<TrainingHeader step="vocabulary" fraction={seenCount / cards.length} />}
+      header={
+        <DeferredContent>
+          <TrainingHeader step="vocabulary" fraction={seenCount / cards.length} />
+        </DeferredContent>
+      }
       footer={
         <ScreenFooter>
           <ActionButton
