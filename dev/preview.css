@@ -1,3 +1,6 @@
+/* Without Tailwind's base layer, whose resets and variables a phone does not apply to each view. */
+@tailwind utilities;
+
 @font-face {
   font-family: 'PretendardStd-Regular';
   src: url('/fonts/PretendardStd-Regular.otf');
@@ -30,6 +33,8 @@ body,
 }
 
 body {
+  box-sizing: border-box;
+  margin: 0;
   overflow: hidden;
 }
 
@@ -44,6 +49,7 @@ body {
 
 input,
 textarea {
+  border: 0;
   outline: none;
 }
 
