@@ -21,7 +21,7 @@ export async function startCheck(app: AppDriver): Promise<void> {
   await app.pressControl(app.t('americanLife.startCheck'));
 }
 
-export async function answerCheckQuestion(
+async function answerCheckQuestion(
   app: AppDriver,
   questionIndex: number,
   isCorrect: boolean,

@@ -46,7 +46,7 @@ export async function searchFor(app: AppDriver, query: string): Promise<void> {
   await app.page.getByLabel(app.t('browse.search.loading')).waitFor({ state: 'detached' });
 }
 
-export async function openStudyList(app: AppDriver, listType: StudyListType): Promise<void> {
+async function openStudyList(app: AppDriver, listType: StudyListType): Promise<void> {
   await openCategories(app);
   await app.pressControl(app.t(`common.sources.${listType}`));
 }

@@ -10,7 +10,7 @@ export async function openDrivingSetup(app: AppDriver): Promise<void> {
   await app.pressControl(app.t('home.driving.title'));
 }
 
-export async function pressStart(app: AppDriver): Promise<void> {
+async function pressStart(app: AppDriver): Promise<void> {
   await app.page.getByRole('button', { name: app.t('driving.setup.start'), exact: true }).click();
 }
 
@@ -23,7 +23,7 @@ export async function pauseDrive(app: AppDriver): Promise<void> {
   await app.pressControl(app.t('driving.pause'));
 }
 
-export async function skipToRound(app: AppDriver, round: DrivingRound): Promise<void> {
+async function skipToRound(app: AppDriver, round: DrivingRound): Promise<void> {
   const name = app.t('driving.roundPosition', { round, total: LAST_DRIVING_ROUND });
   while (!(await app.page.getByRole('img', { name }).isVisible())) {
     await app.pressControl(app.t('driving.skip'));
@@ -31,7 +31,7 @@ export async function skipToRound(app: AppDriver, round: DrivingRound): Promise<
 }
 
 /** Needs the `fastAudio` scenario. */
-export async function completeDrive(app: AppDriver): Promise<void> {
+async function completeDrive(app: AppDriver): Promise<void> {
   await startDrive(app);
   await app.getControl(app.t('driving.result.again')).waitFor({ timeout: LESSON_TIMEOUT_MS });
 }

@@ -15,7 +15,7 @@ const CLOCK_INSTALL_MARGIN_MS = 60_000;
 
 type ModeLabelKey = 'games.streetball.modes.practice' | 'games.derby.modes.typed';
 
-export async function openGames(app: AppDriver): Promise<void> {
+async function openGames(app: AppDriver): Promise<void> {
   await app.pressControl(app.t('common.tabs.games'), 'tab');
 }
 
@@ -56,7 +56,7 @@ export async function pickOption(app: AppDriver, isCorrect: boolean): Promise<vo
   await (await app.findOption(isCorrect)).click();
 }
 
-export async function typeAnswer(app: AppDriver, isCorrect: boolean): Promise<void> {
+async function typeAnswer(app: AppDriver, isCorrect: boolean): Promise<void> {
   const prompt = await app.page.getByRole('heading').last().innerText();
   const item = app.catalog.items.find((candidate) => candidate[app.base] === prompt);
   const field = app.getControl(app.t('games.derby.answerField'), 'textbox');

@@ -14,7 +14,7 @@ export async function selectRegion(app: AppDriver, regionId: string): Promise<vo
   await app.pressControl(getLocalized(region, 'name', app.base), 'radio');
 }
 
-export async function selectAnswers(app: AppDriver, answerIds: readonly string[]): Promise<void> {
+async function selectAnswers(app: AppDriver, answerIds: readonly string[]): Promise<void> {
   for (const { answers, allowsMultiple } of app.catalog.pain.questions) {
     for (const answer of answers.filter(({ id }) => answerIds.includes(id))) {
       const label = getLocalized(answer, 'label', app.base);
@@ -40,7 +40,7 @@ async function openElbowSheet(app: AppDriver): Promise<void> {
   await selectRegion(app, 'right_elbow');
 }
 
-export async function reachPainDetails(app: AppDriver): Promise<void> {
+async function reachPainDetails(app: AppDriver): Promise<void> {
   await openElbowSheet(app);
   await selectFirstComplaint(app, app.catalog.getBodyRegion('right_elbow').complaints);
 }
@@ -55,7 +55,7 @@ async function answerQuestions(app: AppDriver): Promise<void> {
   ]);
 }
 
-export async function reachPainReport(app: AppDriver): Promise<void> {
+async function reachPainReport(app: AppDriver): Promise<void> {
   await answerQuestions(app);
   await app.pressControl(app.t('pain.sayInEnglish'));
 }

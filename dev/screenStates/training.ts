@@ -12,7 +12,7 @@ export async function finishCards(app: AppDriver): Promise<void> {
   }
 }
 
-export async function showAllLines(app: AppDriver): Promise<void> {
+async function showAllLines(app: AppDriver): Promise<void> {
   const nextLineButton = app.getControl(app.t('training.nextLine'));
   do {
     await nextLineButton.click();

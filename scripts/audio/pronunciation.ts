@@ -22,7 +22,7 @@ function createKeyPattern(key: string): string {
     : pattern.replace(/\p{L}/gu, (letter) => `[${letter}${letter.toUpperCase()}]`);
 }
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -41,7 +41,7 @@ export function createRespeller(dictionary: PronunciationDictionary): Respeller 
     text.replace(wordPattern, (match) => {
       const respelling = respellings.get(match) ?? respellings.get(match.toLowerCase()) ?? match;
       // RHVoice detects the start of a sentence by its capital letter.
-      return /^\p{Lu}/u.test(match) ? capitalize(respelling) : respelling;
+      return /^\p{Lu}/u.test(match) ? capitalizeText(respelling) : respelling;
     });
 }
 

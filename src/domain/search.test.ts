@@ -16,12 +16,12 @@ const ITEMS = [
   createItem('homeRun', { en: 'home run', es: 'el jonrón' }),
 ];
 
-function search(query: string, notes: Record<string, string> = {}) {
+function runSearch(query: string, notes: Record<string, string> = {}) {
   return searchItems(query, createItemIndex(ITEMS), createNoteIndex(notes));
 }
 
 function findIds(query: string, notes?: Record<string, string>) {
-  const result = search(query, notes);
+  const result = runSearch(query, notes);
   return 'items' in result ? result.items.map((item) => item.id) : [];
 }
 
@@ -46,16 +46,16 @@ describe('matching', () => {
   });
 
   it('reports notFound for an unknown word', () => {
-    expect(search('touchdown')).toEqual({ status: 'notFound' });
+    expect(runSearch('touchdown')).toEqual({ status: 'notFound' });
   });
 
   it('reports blank for whitespace', () => {
-    expect(search(' \n')).toEqual({ status: 'blank' });
+    expect(runSearch(' \n')).toEqual({ status: 'blank' });
   });
 
   it('refuses only a query above MAX_QUERY_LENGTH', () => {
-    expect(search('x'.repeat(MAX_QUERY_LENGTH)).status).toBe('notFound');
-    expect(search('x'.repeat(MAX_QUERY_LENGTH + 1)).status).toBe('tooLong');
+    expect(runSearch('x'.repeat(MAX_QUERY_LENGTH)).status).toBe('notFound');
+    expect(runSearch('x'.repeat(MAX_QUERY_LENGTH + 1)).status).toBe('tooLong');
   });
 });
 
@@ -94,7 +94,7 @@ describe('typos', () => {
   });
 
   it('reports corrected matches as approximate', () => {
-    expect(search('peolta').status).toBe('approximate');
+    expect(runSearch('peolta').status).toBe('approximate');
   });
 
   it('corrects no word with two typos', () => {

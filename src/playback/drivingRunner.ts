@@ -95,7 +95,7 @@ export function createDrivingRunner({
     }
   }
 
-  function start(options: DrivingOptions): void {
+  function startDrive(options: DrivingOptions): void {
     const { profile, failure } = progress.state.getState();
     if (profile === null || failure !== null) {
       return;
@@ -149,11 +149,11 @@ export function createDrivingRunner({
     }
   }
 
-  function pause(): void {
+  function pauseDrive(): void {
     addPauseReason('manual');
   }
 
-  function resume(): void {
+  function resumeDrive(): void {
     // The system does not report the end of every interruption.
     removePauseReason('interruption');
     removePauseReason('manual');
@@ -175,7 +175,7 @@ export function createDrivingRunner({
     publishState();
   }
 
-  function skip(): void {
+  function skipItem(): void {
     if (drive === null || drive.pauseReasons.has('storageFailure')) {
       return;
     }
@@ -203,8 +203,8 @@ export function createDrivingRunner({
   audioPlayer.addListener('sourceChanged', () => endDrive('stopped'));
   audioPlayer.addListener('interrupted', () => addPauseReason('interruption'));
   audioPlayer.addListener('resumed', () => removePauseReason('interruption'));
-  audioPlayer.addListener('pausedBySystem', pause);
-  const remoteCommandHandlers = { play: resume, pause, next: skip };
+  audioPlayer.addListener('pausedBySystem', pauseDrive);
+  const remoteCommandHandlers = { play: resumeDrive, pause: pauseDrive, next: skipItem };
   audioPlayer.addListener('remoteCommand', ({ command }) => remoteCommandHandlers[command]());
 
   progress.state.subscribe(({ profile, failure }, previous) => {
@@ -218,5 +218,12 @@ export function createDrivingRunner({
     }
   });
 
-  return { state, start, pause, resume, skip, stop: () => stopDrive('stopped') };
+  return {
+    state,
+    start: startDrive,
+    pause: pauseDrive,
+    resume: resumeDrive,
+    skip: skipItem,
+    stop: () => stopDrive('stopped'),
+  };
 }

@@ -99,7 +99,7 @@ export function startReminderScheduler(
     }
   }
 
-  function refresh(): void {
+  function refreshReminders(): void {
     if (!isRefreshQueued) {
       isRefreshQueued = true;
       enqueueOperation(() => {
@@ -111,15 +111,15 @@ export function startReminderScheduler(
 
   progress.state.subscribe((current, previous) => {
     if (isRefreshNeeded(current, previous)) {
-      refresh();
+      refreshReminders();
     }
   });
   lifecycle.addListener((isForeground) => {
     if (isForeground) {
-      refresh();
+      refreshReminders();
     }
   });
-  setTimeout(refresh, LAUNCH_REFRESH_DELAY_MS);
+  setTimeout(refreshReminders, LAUNCH_REFRESH_DELAY_MS);
 
   return {
     state,

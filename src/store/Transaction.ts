@@ -59,8 +59,8 @@ export class Transaction {
 
   updateItemProgress(item: Item, update: (progress: ItemProgress) => ItemProgress): void {
     const entry = { [item.id]: update(getItemProgress(this.data.itemProgress, item)) };
-    const document = DOCUMENTS.items(item.categoryId);
-    this.writeDocument(document, { ...this.readDocument(document), ...entry });
+    const definition = DOCUMENTS.items(item.categoryId);
+    this.writeDocument(definition, { ...this.readDocument(definition), ...entry });
     this.data = { ...this.data, itemProgress: { ...this.data.itemProgress, ...entry } };
   }
 
@@ -71,8 +71,8 @@ export class Transaction {
       return note === '' ? otherNotes : { ...otherNotes, [item.id]: note };
     }
 
-    const document = DOCUMENTS.notes(item.categoryId);
-    this.writeDocument(document, replaceNote(this.readDocument(document)));
+    const definition = DOCUMENTS.notes(item.categoryId);
+    this.writeDocument(definition, replaceNote(this.readDocument(definition)));
     this.data = { ...this.data, notes: replaceNote(this.data.notes) };
   }
 
@@ -97,12 +97,12 @@ export class Transaction {
   }
 
   addSessionRecord(month: LocalMonth, record: SessionRecord): void {
-    const document = DOCUMENTS.sessions(month);
-    const records = this.readDocument(document);
+    const definition = DOCUMENTS.sessions(month);
+    const records = this.readDocument(definition);
     if (records.length === 0) {
       this.addMonthToIndex('sessions', month);
     }
-    this.writeDocument(document, [...records, record]);
+    this.writeDocument(definition, [...records, record]);
   }
 
   private getProfile(): Profile {
@@ -118,13 +118,13 @@ export class Transaction {
     this.writeDocument(DOCUMENTS.months, { ...index, [indexName]: months });
   }
 
-  private readDocument<Value>(document: StoredDocument<Value>): Value {
-    return document.key in this.writes
-      ? document.schema.parse(this.writes[document.key])
-      : readDocument(this.store, document);
+  private readDocument<Value>(definition: StoredDocument<Value>): Value {
+    return definition.key in this.writes
+      ? definition.schema.parse(this.writes[definition.key])
+      : readDocument(this.store, definition);
   }
 
-  private writeDocument<Value>(document: StoredDocument<Value>, value: Value): void {
-    this.writes[document.key] = value;
+  private writeDocument<Value>(definition: StoredDocument<Value>, value: Value): void {
+    this.writes[definition.key] = value;
   }
 }

@@ -5,9 +5,12 @@ import { DOCUMENTS, type StoredDocument } from './schema';
 export type Writes = Record<string, unknown>;
 
 /** Throws when the store throws, or the value is not JSON, or it does not match the schema. */
-export function readDocument<Value>(store: ProgressStore, document: StoredDocument<Value>): Value {
-  const json = store.get(document.key);
-  return json === undefined ? document.emptyValue : document.schema.parse(JSON.parse(json));
+export function readDocument<Value>(
+  store: ProgressStore,
+  definition: StoredDocument<Value>,
+): Value {
+  const json = store.get(definition.key);
+  return json === undefined ? definition.emptyValue : definition.schema.parse(JSON.parse(json));
 }
 
 function applyWrites(store: ProgressStore, writes: Writes): void {

@@ -50,7 +50,7 @@ const resultsSchema = z.object({
   gameBests: z.partialRecord(z.enum(['streetball', 'bases', 'derby']), countSchema),
   /** By episode id. An entry means that the episode is completed. */
   episodes: z.record(z.string(), z.object({ bestMistakes: countSchema })),
-  /** By topic id. An entry means that the topic's check is completed. */
+  /** By topic id. An entry means that the check was taken. */
   lifeTopics: z.record(z.string(), z.object({ bestScore: countSchema })),
 });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { finishEpisode, openEpisodes } from '../conversationSteps';
+import { finishEpisode, openEpisodes } from '../steps/conversation';
 import { catalog } from '../createTestRuntime';
 import { pressButton, pressResultButton, renderApp } from '../renderApp';
 

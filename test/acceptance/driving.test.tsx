@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTracks, LESSON_TRACK_COUNT, startDrive } from '../drivingSteps';
+import { advanceTracks, LESSON_TRACK_COUNT, startDrive } from '../steps/driving';
 import { renderApp, setForeground } from '../renderApp';
 
 it('check 6, driving mode: with the screen locked, four rounds play and a driving record is stored', () => {

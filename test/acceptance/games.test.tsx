@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { ANSWER_DELAY_MS } from '../../src/domain/games/game';
-import { finishAnswerDelay, finishFeedback, playAnswers, startGame } from '../gameSteps';
+import { finishAnswerDelay, finishFeedback, playAnswers, startGame } from '../steps/game';
 import { advanceTime, renderApp } from '../renderApp';
 
 it.each([

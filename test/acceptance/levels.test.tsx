@@ -7,7 +7,7 @@ import {
   finishDialogue,
   finishQuiz,
   reachQuiz,
-} from '../trainingSteps';
+} from '../steps/training';
 
 function earnTenXpAndLeave() {
   reachQuiz();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getNoteField, openPitching, writeNote } from '../browseSteps';
+import { getNoteField, openPitching, writeNote } from '../steps/browse';
 import { pressButton, renderApp, restartApp } from '../renderApp';
 
 describe.each([

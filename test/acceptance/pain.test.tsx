@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAKE_CLIP_DURATION_MS } from '../fakes/fakeServices';
-import { pressCheckbox } from '../painSteps';
+import { pressCheckbox } from '../steps/pain';
 import { advanceTime, pressButton, pressRadio, renderApp } from '../renderApp';
 
 it('where does it hurt: seven taps from Home speak the elbow, when and since when in English', () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, renderApp } from '../renderApp';
-import { finishCards, finishDialogue, finishQuiz } from '../trainingSteps';
+import { finishCards, finishDialogue, finishQuiz } from '../steps/training';
 
 it('check 3, training: three steps and a Summary raise XP by 50 plus 10 for each correct answer', () => {
   const app = renderApp();

@@ -33,7 +33,7 @@ export class NativePlayerMock {
 
   constructor(
     private readonly os: OperatingSystem,
-    private readonly emit: (event: Event, payload?: object) => void,
+    private readonly emitEvent: (event: Event, payload?: object) => void,
   ) {}
 
   isAudible() {
@@ -45,7 +45,7 @@ export class NativePlayerMock {
   setPlayWhenReady(playWhenReady: boolean) {
     if (this.playWhenReady !== playWhenReady) {
       this.playWhenReady = playWhenReady;
-      this.emit(Event.PlaybackPlayWhenReadyChanged, { playWhenReady });
+      this.emitEvent(Event.PlaybackPlayWhenReadyChanged, { playWhenReady });
     }
   }
 
@@ -72,7 +72,7 @@ export class NativePlayerMock {
     this.tracks = [];
     this.index = undefined;
     this.state = State.None;
-    this.emit(Event.PlaybackActiveTrackChanged, {});
+    this.emitEvent(Event.PlaybackActiveTrackChanged, {});
   }
 
   add(tracks: NativeTrack[]) {
@@ -85,7 +85,7 @@ export class NativePlayerMock {
   load(index: number) {
     this.index = index;
     this.positionMs = 0;
-    this.emit(Event.PlaybackActiveTrackChanged, { index });
+    this.emitEvent(Event.PlaybackActiveTrackChanged, { index });
     this.prepare(index);
   }
 
@@ -107,7 +107,7 @@ export class NativePlayerMock {
       this.load(this.index + 1);
     } else {
       this.state = State.Ended;
-      this.emit(Event.PlaybackQueueEnded, { track: this.index });
+      this.emitEvent(Event.PlaybackQueueEnded, { track: this.index });
     }
   }
 
@@ -118,9 +118,9 @@ export class NativePlayerMock {
     }
     // Android replaces its error state if the failure arrives together with the track change.
     this.state = this.os === 'ios' ? State.Error : State.None;
-    this.emit(Event.PlaybackError, {});
+    this.emitEvent(Event.PlaybackError, {});
     if (this.os === 'ios') {
-      this.emit(Event.PlaybackError, {});
+      this.emitEvent(Event.PlaybackError, {});
     }
   }
 }

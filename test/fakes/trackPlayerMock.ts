@@ -46,14 +46,14 @@ export function installTrackPlayerMock(
 ) {
   jest.replaceProperty(Platform, 'OS', os);
   const listeners: { event: Event; listener(payload: object): void }[] = [];
-  const player = new NativePlayerMock(os, emit);
+  const player = new NativePlayerMock(os, emitEvent);
   const phone: { isForeground: boolean; setupOptions?: PlayerOptions; options?: UpdateOptions } = {
     isForeground: true,
   };
   let nowMs = 0;
   let pendingReset: { dueMs: number; resolve(): void } | null = null;
 
-  function emit(event: Event, payload: object = {}) {
+  function emitEvent(event: Event, payload: object = {}) {
     void Promise.resolve().then(() => {
       listeners.filter((entry) => entry.event === event).forEach((e) => e.listener(payload));
     });
@@ -128,7 +128,7 @@ export function installTrackPlayerMock(
       onTimeElapsed?.(TIME_STEP_MS);
       const intervalMs = (phone.options?.progressUpdateEventInterval ?? 0) * 1000;
       if (intervalMs > 0 && nowMs % intervalMs === 0 && player.isAudible()) {
-        emit(Event.PlaybackProgressUpdated);
+        emitEvent(Event.PlaybackProgressUpdated);
       }
       player.render(TIME_STEP_MS);
       if (pendingReset !== null && pendingReset.dueMs <= nowMs) {
@@ -143,7 +143,7 @@ export function installTrackPlayerMock(
     if (os === 'ios') {
       player.setPlayWhenReady(false);
       await flushEvents();
-      emit(Event.RemoteDuck, { paused: true });
+      emitEvent(Event.RemoteDuck, { paused: true });
     } else {
       player.isSuppressed = phone.setupOptions?.autoHandleInterruptions === true;
     }
@@ -155,7 +155,7 @@ export function installTrackPlayerMock(
       if (phone.setupOptions?.autoHandleInterruptions) {
         player.play();
       }
-      emit(Event.RemoteDuck, { paused: false });
+      emitEvent(Event.RemoteDuck, { paused: false });
     } else {
       player.isSuppressed = false;
     }
@@ -166,7 +166,7 @@ export function installTrackPlayerMock(
   async function pausePermanently() {
     player.setPlayWhenReady(false);
     if (os === 'ios') {
-      emit(Event.RemoteDuck, { paused: true, permanent: true });
+      emitEvent(Event.RemoteDuck, { paused: true, permanent: true });
     }
     await flushEvents();
   }
@@ -182,7 +182,7 @@ export function installTrackPlayerMock(
     unplugHeadphones: pausePermanently,
     loseAudioFocus: pausePermanently,
     async emitNativeEvent(event: Event) {
-      emit(event);
+      emitEvent(event);
       await flushEvents();
     },
   };

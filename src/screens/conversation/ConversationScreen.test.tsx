@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { answerEveryTurn, finishEpisode, openEpisodes } from '../../../test/conversationSteps';
+import { answerEveryTurn, finishEpisode, openEpisodes } from '../../../test/steps/conversation';
 import { catalog } from '../../../test/createTestRuntime';
 import { FAKE_CLIP_DURATION_MS } from '../../../test/fakes/fakeServices';
 import {

@@ -7,7 +7,7 @@ import {
   endDrive,
   LESSON_TRACK_COUNT,
   startDrive,
-} from '../../../test/drivingSteps';
+} from '../../../test/steps/driving';
 import { pressButton, pressResultButton, renderApp } from '../../../test/renderApp';
 
 const ANNOUNCEMENT_TRACK_COUNT = 2;

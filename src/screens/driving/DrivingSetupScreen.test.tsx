@@ -7,7 +7,7 @@ import {
   LESSON_TRACK_COUNT,
   openDrivingSetup,
   startDrive,
-} from '../../../test/drivingSteps';
+} from '../../../test/steps/driving';
 import {
   pressButton,
   pressRadio,

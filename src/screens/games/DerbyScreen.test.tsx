@@ -6,7 +6,7 @@ import {
   readPromptItem,
   startGame,
   submitTypedAnswer,
-} from '../../../test/gameSteps';
+} from '../../../test/steps/game';
 import { advanceTime, pressButton, renderApp, setForeground } from '../../../test/renderApp';
 
 function renderTypedDerby() {

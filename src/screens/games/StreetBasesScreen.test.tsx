@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { finishAnswerDelay, playAnswers, startGame } from '../../../test/gameSteps';
+import { finishAnswerDelay, playAnswers, startGame } from '../../../test/steps/game';
 import { renderApp } from '../../../test/renderApp';
 
 function renderStreetBases() {

@@ -8,7 +8,7 @@ import {
   openGame,
   playAnswers,
   startGame,
-} from '../../../test/gameSteps';
+} from '../../../test/steps/game';
 import {
   advanceTime,
   pressButton,
@@ -17,7 +17,7 @@ import {
   renderApp,
   setForeground,
 } from '../../../test/renderApp';
-import { answerQuestion, readQuestion } from '../../../test/trainingSteps';
+import { answerQuestion, readQuestion } from '../../../test/steps/training';
 import { App } from '../../App';
 import { PITCH_DURATION_MS, PRACTICE_PITCH_COUNT } from '../../domain/games/streetball';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAKE_CLIP_DURATION_MS } from '../../../test/fakes/fakeServices';
-import { openPain, pressCheckbox } from '../../../test/painSteps';
+import { openPain, pressCheckbox } from '../../../test/steps/pain';
 import { advanceTime, pressButton, pressRadio, renderApp } from '../../../test/renderApp';
 
 const WARNING = 'Tell the trainer now or call 911.';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeProgressStore } from '../../../test/fakes/fakeProgressStore';
 import { pressButton, renderApp } from '../../../test/renderApp';
-import { answerQuestion, reachQuiz } from '../../../test/trainingSteps';
+import { answerQuestion, reachQuiz } from '../../../test/steps/training';
 
 function renderWithValue(key: string, value: string) {
   return renderApp({

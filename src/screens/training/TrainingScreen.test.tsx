@@ -9,7 +9,7 @@ import {
   finishQuiz,
   reachQuiz,
   readQuestion,
-} from '../../../test/trainingSteps';
+} from '../../../test/steps/training';
 
 const [firstItem] = catalog.items;
 const [firstDialogue] = catalog.dialogues;

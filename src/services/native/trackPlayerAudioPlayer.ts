@@ -108,7 +108,7 @@ export function createTrackPlayerAudioPlayer(): AudioPlayer {
     events.emit('sourceChanged', { source });
   }
 
-  function pause(): void {
+  function pausePlayback(): void {
     enqueueForCurrent((playback) => requestPlayState(playback, false));
   }
 
@@ -120,7 +120,7 @@ export function createTrackPlayerAudioPlayer(): AudioPlayer {
   }
 
   function reportSystemPause(): void {
-    pause();
+    pausePlayback();
     events.emit('pausedBySystem', undefined);
   }
 
@@ -216,7 +216,7 @@ export function createTrackPlayerAudioPlayer(): AudioPlayer {
         await requestPlayState(playback, playback.isPlayRequested);
       });
     },
-    pause,
+    pause: pausePlayback,
     resume: () => enqueueForCurrent((playback) => requestPlayState(playback, true)),
     stop() {
       releasePlayback();

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { getNoteField, writeNote } from '../../../../test/browseSteps';
+import { getNoteField, writeNote } from '../../../../test/steps/browse';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 
 const SEED = { notes: { pitching_fastball: 'Stored' } };

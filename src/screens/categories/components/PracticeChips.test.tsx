@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openPitching } from '../../../../test/browseSteps';
+import { openPitching } from '../../../../test/steps/browse';
 import { catalog } from '../../../../test/createTestRuntime';
 import { pressButton, pressTab, renderApp } from '../../../../test/renderApp';
 

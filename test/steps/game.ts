@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { ANSWER_DELAY_MS } from '../src/domain/games/game';
-import { catalog } from './createTestRuntime';
-import { advanceTime, pressButton, pressRadio, pressTab } from './renderApp';
-import { answerQuestion } from './trainingSteps';
+import { ANSWER_DELAY_MS } from '../../src/domain/games/game';
+import { catalog } from '../createTestRuntime';
+import { advanceTime, pressButton, pressRadio, pressTab } from '../renderApp';
+import { answerQuestion } from './training';
 
 /** These steps operate the English interface. */
 

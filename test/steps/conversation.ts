@@ -1,7 +1,7 @@
-import { listEpisodeSteps } from '../dev/episodePath';
-import type { Episode } from '../src/domain/content';
-import { ADVANCE_DELAY_MS } from '../src/screens/conversation/useConversation';
-import { advanceTime, pressButton, pressTab } from './renderApp';
+import { listEpisodeSteps } from '../../dev/episodePath';
+import type { Episode } from '../../src/domain/content';
+import { ADVANCE_DELAY_MS } from '../../src/screens/conversation/useConversation';
+import { advanceTime, pressButton, pressTab } from '../renderApp';
 
 /** These steps operate the English interface. */
 

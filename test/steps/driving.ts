@@ -1,5 +1,5 @@
-import { FAKE_CLIP_DURATION_MS } from './fakes/fakeServices';
-import { advanceTime, pressButton } from './renderApp';
+import { FAKE_CLIP_DURATION_MS } from '../fakes/fakeServices';
+import { advanceTime, pressButton } from '../renderApp';
 
 /** Four announcements, ten items in rounds of 3, 3, 4 and 5 tracks, and the closing line. */
 export const LESSON_TRACK_COUNT = 4 * 2 + 10 * (3 + 3 + 4 + 5) + 2;

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, pressTab } from './renderApp';
+import { pressButton, pressTab } from '../renderApp';
 
 /** These steps operate the English interface. */
 

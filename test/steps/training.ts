@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { SESSION_ITEM_COUNT } from '../src/domain/selection';
-import { catalog } from './createTestRuntime';
-import { pressButton } from './renderApp';
+import { SESSION_ITEM_COUNT } from '../../src/domain/selection';
+import { catalog } from '../createTestRuntime';
+import { pressButton } from '../renderApp';
 
 /** These steps operate the English interface. */
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from './renderApp';
+import { pressButton } from '../renderApp';
 
 export function openPain() {
   pressButton(/^Quick Phrases/);
