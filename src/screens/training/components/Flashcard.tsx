@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { BasePressable } from '../../../components/BasePressable';
 import { ContentCard } from '../../../components/ContentCard';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { DialectBadge } from '../../../components/DialectBadge';
 import { ItemRemarks } from '../../../components/ItemRemarks';
 import { PlayButton } from '../../../components/PlayButton';
@@ -97,7 +98,7 @@ export function Flashcard({
   const remainingCount = cardCount - cardIndex - 1;
   const Face = isFlipped ? CardBack : CardFront;
 
-  // The face changes at once, and the card turns from edge-on to flat.
+  // The card turns from edge-on to flat, and the new face renders while it is still edge-on.
   const rotationDegrees = useSharedValue(0);
   const flipStyle = useAnimatedStyle(() => ({
     transform: [{ perspective: 1200 }, { rotateY: `${rotationDegrees.get()}deg` }],
@@ -116,16 +117,18 @@ export function Flashcard({
         className={`mx-3.5 ${STACKED_CARD_CLASS_NAME} ${remainingCount > 0 ? '' : 'opacity-0'}`}
       />
       <Animated.View style={[{ flexGrow: 1 }, flipStyle]}>
-        <ContentCard className="grow" style={SHADOWS.raised}>
-          <View className="flex-row items-center gap-2.5 pl-5 pr-2 pt-2">
-            {item.dialect !== 'neutral' && <DialectBadge dialect={item.dialect} />}
-            <ThemedText variant="detail" color="foregroundMuted" className="flex-1">
-              {t('training.cardPosition', { category, number: cardIndex + 1, total: cardCount })}
-            </ThemedText>
-            <StarButton item={item} />
-          </View>
-          <Face item={item} onFlip={onFlip} />
-        </ContentCard>
+        <DeferredContent>
+          <ContentCard className="grow" style={SHADOWS.raised}>
+            <View className="flex-row items-center gap-2.5 pl-5 pr-2 pt-2">
+              {item.dialect !== 'neutral' && <DialectBadge dialect={item.dialect} />}
+              <ThemedText variant="detail" color="foregroundMuted" className="flex-1">
+                {t('training.cardPosition', { category, number: cardIndex + 1, total: cardCount })}
+              </ThemedText>
+              <StarButton item={item} />
+            </View>
+            <Face item={item} onFlip={onFlip} />
+          </ContentCard>
+        </DeferredContent>
       </Animated.View>
     </View>
   );
