@@ -53,6 +53,11 @@ textarea {
   outline: none;
 }
 
+/* A sheet moves the focus to its backdrop, which would frame the whole screen. */
+.bg-scrim {
+  outline: none;
+}
+
 /* In a window wider than a phone, the body is the phone. The transform keeps modals inside it. */
 @media (min-width: 520px) {
   html {

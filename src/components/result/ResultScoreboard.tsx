@@ -30,14 +30,9 @@ function StatisticColumn({
   children,
 }: ResultStatistic & { children?: ReactNode }): ReactElement {
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${label}: ${value}`}
-      className="min-w-20 grow items-center"
-    >
+    <View accessible role="img" aria-label={`${label}: ${value}`} className="flex-1 items-center">
       {children ?? <ThemedText variant="scoreLarge">{value}</ThemedText>}
-      <ThemedText variant="caption" color="foregroundMuted" className="text-center">
+      <ThemedText variant="compact" color="foregroundMuted" className="text-center">
         {label}
       </ThemedText>
     </View>
@@ -84,7 +79,7 @@ export function ResultScoreboard({
   return (
     <Scoreboard contentClassName="gap-3 p-4">
       {outcomes && <LineScore outcomes={outcomes} />}
-      <View className="flex-row flex-wrap gap-1">
+      <View className="flex-row gap-1">
         <StatisticColumn {...primaryStatistic} />
         <StatisticColumn label={t('results.xpEarned')} value={`+${xpEarned}`}>
           <XpCounter xp={xpEarned} />

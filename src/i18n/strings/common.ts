@@ -87,5 +87,5 @@ export const es: typeof en = {
     confirm: 'Salir',
     cancel: 'Seguir',
   },
-  goalMet: '¡Cumpliste la meta de hoy! +{{xp}} XP',
+  goalMet: '¡Meta cumplida! +{{xp}} XP',
 };
