@@ -1,24 +1,19 @@
 import fc from 'fast-check';
 
-import type { Language } from './language';
 import { normalizeText } from './text';
-import { findMatchingAnswer, MAX_TYPED_ANSWER_LENGTH } from './typedAnswer';
+import { findMatchingAnswer, isTypedAnswerCorrect, MAX_TYPED_ANSWER_LENGTH } from './typedAnswer';
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 300 };
 
-function isTypedAnswerCorrect(input: string, acceptedAnswers: string[], language: Language = 'es') {
-  return findMatchingAnswer(input, acceptedAnswers, language) !== undefined;
-}
-
-function testCases(name: string, language: Language, cases: [string[], string, boolean][]) {
+function testCases(name: string, cases: [string[], string, boolean][]) {
   describe(name, () => {
     it.each(cases)('with %j accepted, %j is correct: %s', (acceptedAnswers, input, expected) => {
-      expect(isTypedAnswerCorrect(input, acceptedAnswers, language)).toBe(expected);
+      expect(isTypedAnswerCorrect(input, acceptedAnswers)).toBe(expected);
     });
   });
 }
 
-testCases('normalization', 'es', [
+testCases('normalization', [
   [['¡Mía!'], 'mia', true],
   [['¡Mía!'], 'mio', false],
   [["I'm in"], 'I’m in', true],
@@ -30,7 +25,7 @@ testCases('normalization', 'es', [
   [['¡Mía!'], '¡!', false],
 ]);
 
-testCases('typo tolerance', 'es', [
+testCases('typo tolerance', [
   [['cambio'], 'canbio', true],
   [['cambio'], 'canvio', false],
   [['curva'], 'curba', false],
@@ -38,7 +33,7 @@ testCases('typo tolerance', 'es', [
   [['la curva'], 'curba', false],
 ]);
 
-testCases('English contractions', 'en', [
+testCases('English contractions', [
   [["I'm in"], 'I am in', true],
   [['I am in'], 'im in', true],
   [["I can't"], 'I cannot', true],
@@ -52,7 +47,7 @@ testCases('English contractions', 'en', [
   [['He is out.'], 'he has out', false],
 ]);
 
-testCases('digits in English', 'en', [
+testCases('digits in English', [
   [['Two outs!'], '2 outs', true],
   [['Two outs!'], '3 outs', false],
   [['Ball four!'], 'ball 4', true],
@@ -66,7 +61,7 @@ testCases('digits in English', 'en', [
   [['Call 911!'], 'call 911', true],
 ]);
 
-testCases('digits in Spanish', 'es', [
+testCases('digits in Spanish', [
   [['¡Dos outs!'], '2 outs', true],
   [['¡Dos outs!'], '3 outs', false],
   [['Me falta una serie.'], 'me falta 1 serie', true],
@@ -80,7 +75,7 @@ it('refuses input above MAX_TYPED_ANSWER_LENGTH', () => {
 });
 
 it('returns the spelling of an exact match rather than that of an earlier near match', () => {
-  expect(findMatchingAnswer('el pitcher', ['el pícher', 'el pitcher'], 'es')).toBe('el pitcher');
+  expect(findMatchingAnswer('el pitcher', ['el pícher', 'el pitcher'])).toBe('el pitcher');
 });
 
 describe('for any text', () => {

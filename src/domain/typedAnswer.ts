@@ -1,5 +1,5 @@
 import { isWithinOneEdit } from './editDistance';
-import type { Language } from './language';
+import { LANGUAGES } from './language';
 import { listSpelledForms } from './numberWords';
 import { normalizeText, removeLeadingArticle } from './text';
 
@@ -109,17 +109,17 @@ export function isTypedAnswerBlank(input: string): boolean {
 
 /**
  * Returns the accepted answer that `input` matches, preferring an exact match to a typo. Digits in
- * `input` also stand for their number words in `language`.
+ * `input` also stand for their number words, in either language.
  */
 export function findMatchingAnswer(
   input: string,
   acceptedAnswers: readonly string[],
-  language: Language,
 ): string | undefined {
   if (input.length > MAX_TYPED_ANSWER_LENGTH || isTypedAnswerBlank(input)) {
     return undefined;
   }
-  const readings = [...new Set([input, ...listSpelledForms(input, language)])].map(parseAnswer);
+  const spelledForms = LANGUAGES.flatMap((language) => listSpelledForms(input, language));
+  const readings = [...new Set([input, ...spelledForms])].map(parseAnswer);
 
   function findAnswer(isMatch: typeof isExactMatch): string | undefined {
     return acceptedAnswers.find((answer) => {
@@ -129,4 +129,8 @@ export function findMatchingAnswer(
   }
 
   return findAnswer(isExactMatch) ?? findAnswer(isWithinTolerance);
+}
+
+export function isTypedAnswerCorrect(input: string, acceptedAnswers: readonly string[]): boolean {
+  return findMatchingAnswer(input, acceptedAnswers) !== undefined;
 }

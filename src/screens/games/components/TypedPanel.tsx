@@ -14,6 +14,7 @@ import type { Answer } from '../../../domain/games/game';
 import {
   findMatchingAnswer,
   isTypedAnswerBlank,
+  isTypedAnswerCorrect,
   MAX_TYPED_ANSWER_LENGTH,
 } from '../../../domain/typedAnswer';
 import { listAcceptedAnswers } from '../../../domain/typedAnswerItems';
@@ -79,8 +80,11 @@ export function TypedPanel({ game }: { game: Game }): ReactElement {
   function submitInput(): void {
     if (!isTypedAnswerBlank(input)) {
       const acceptedAnswers = listAcceptedAnswers(item, items, languages);
-      const matchedText = findMatchingAnswer(input, acceptedAnswers, languages.target);
-      sendAnswer({ outcome: matchedText === undefined ? 'wrong' : 'correct', matchedText });
+      const matchedText = findMatchingAnswer(input, acceptedAnswers);
+      sendAnswer({
+        outcome: isTypedAnswerCorrect(input, acceptedAnswers) ? 'correct' : 'wrong',
+        matchedText,
+      });
     }
   }
 
