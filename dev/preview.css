@@ -64,6 +64,8 @@ textarea {
     display: grid;
     place-items: center;
     background: #e3e5e9;
+    /* Otherwise the body's overflow applies to the window and clips no corner. */
+    overflow: hidden;
   }
 
   body {
