@@ -3,12 +3,10 @@ import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import type { Speaker } from '../../domain/contentSources';
+import { JERSEY, TEAM_DARK_GREEN, TEAM_GREEN, TEAM_YELLOW } from './teamColors';
 
 const INK = '#15171A';
 const WHITE = '#FFFFFF';
-const TEAM_GREEN = '#117A4B';
-const TEAM_YELLOW = '#FFC928';
-const JERSEY = '#F7F7F4';
 const DARK_HAIR = '#2B2118';
 
 interface Portrait {
@@ -41,7 +39,7 @@ function Cap({ crown, bill }: { crown: string; bill: string }): ReactElement {
 function TeamCap(): ReactElement {
   return (
     <>
-      <Cap crown={TEAM_GREEN} bill="#0B5334" />
+      <Cap crown={TEAM_GREEN} bill={TEAM_DARK_GREEN} />
       <Path d="M60 22l6 6-6 6-6-6z" fill={TEAM_YELLOW} />
     </>
   );

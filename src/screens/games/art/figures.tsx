@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
+import { TEAM_GREEN } from '../../../components/art/teamColors';
 import { createRange } from '../../../domain/arrays';
 import { createDotPath, INK, RED, ROUND_STROKE, WHITE, YELLOW } from './canvas';
 
@@ -26,7 +27,7 @@ export function Player({ stance }: { stance: Stance }): ReactElement {
       <Path d={arms} stroke={SKIN} strokeWidth={5} {...ROUND_STROKE} />
       <Rect x={-8} y={-12} width={17} height={24} rx={7} fill={YELLOW} />
       <Circle cx={2} cy={-20} r={8.5} fill={SKIN} />
-      <Path d="M-7-21a9 9 0 0 1 18 0h7v2.5h-25z" fill="#117A4B" />
+      <Path d="M-7-21a9 9 0 0 1 18 0h7v2.5h-25z" fill={TEAM_GREEN} />
     </G>
   );
 }

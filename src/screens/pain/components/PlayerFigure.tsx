@@ -1,6 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
+import {
+  JERSEY,
+  TEAM_DARK_GREEN,
+  TEAM_GREEN,
+  TEAM_YELLOW,
+} from '../../../components/art/teamColors';
 import { FONT_FAMILIES } from '../../../theme/tokens';
 import type { FigureView } from '../bodyMarkers';
 
@@ -9,11 +15,7 @@ const WHITE = '#FFFFFF';
 const SKIN = '#A66B3F';
 const SKIN_SHADOW = '#8A5430';
 const HAIR = '#2B2118';
-const UNIFORM = '#F7F7F4';
-const UNIFORM_SHADOW = '#DDE0E4';
-const TEAM_GREEN = '#117A4B';
-const TEAM_DARK_GREEN = '#0B5334';
-const TEAM_YELLOW = '#FFC928';
+const JERSEY_SHADOW = '#DDE0E4';
 
 interface PartProps {
   isFront: boolean;
@@ -63,11 +65,11 @@ function Leg({ isFront }: PartProps): ReactElement {
       )}
       <Path
         d="M-1 280H46C58 312 62 350 60 388C59 414 57 430 58 456Q59 472 52 474H25Q18 472 18 456C16 420 6 384 2 350H-1z"
-        fill={UNIFORM}
+        fill={JERSEY}
       />
       <Path
         d="M0 346L2 350C6 384 16 420 18 456Q18 472 25 474H30Q24 468 24 454C22 416 13 380 7 346z"
-        fill={UNIFORM_SHADOW}
+        fill={JERSEY_SHADOW}
       />
       <Path
         d="M44 286C54 314 58 350 56 388C55 414 53 432 54 470"
@@ -78,7 +80,7 @@ function Leg({ isFront }: PartProps): ReactElement {
       {!isFront && (
         <Path
           d="M16 300h24M4 346q22 14 44 2"
-          stroke={UNIFORM_SHADOW}
+          stroke={JERSEY_SHADOW}
           strokeWidth={3}
           strokeLinecap="round"
           fill="none"
@@ -93,16 +95,16 @@ function Torso(): ReactElement {
     <>
       <Path
         d="M-1 104L15 100Q36 108 54 113Q72 119 78 142L85 161L53 174C51 208 45 240 47 276H-1z"
-        fill={UNIFORM}
+        fill={JERSEY}
       />
-      <Path d="M50 150l3 24C51 208 45 240 47 276H40C39 236 47 196 50 150z" fill={UNIFORM_SHADOW} />
+      <Path d="M50 150l3 24C51 208 45 240 47 276H40C39 236 47 196 50 150z" fill={JERSEY_SHADOW} />
       <Path
         d="M15 100Q36 108 54 113Q72 119 78 142L85 161L53 174Q46 128 15 106z"
         fill={TEAM_GREEN}
       />
       <Path d="M83 156l2 5-32 13-.8-5z" fill={TEAM_YELLOW} />
       <Rect x={-1} y={274} width={48} height={11} fill={TEAM_DARK_GREEN} />
-      <Rect x={26} y={273} width={5} height={13} fill={UNIFORM} />
+      <Rect x={26} y={273} width={5} height={13} fill={JERSEY} />
     </>
   );
 }
@@ -123,7 +125,7 @@ function FrontDetails(): ReactElement {
   return (
     <>
       <Path d="M0 122V274" stroke={TEAM_GREEN} strokeWidth={3} />
-      <Path d="M0 286v56" stroke={UNIFORM_SHADOW} strokeWidth={3} />
+      <Path d="M0 286v56" stroke={JERSEY_SHADOW} strokeWidth={3} />
       <Rect x={-8} y={273} width={16} height={13} rx={3} fill={TEAM_YELLOW} />
       <Path d="M29 158l8 8-8 8-8-8z" fill={TEAM_YELLOW} />
       <Path d="M-20 101L0 127L20 101z" fill={TEAM_DARK_GREEN} />
@@ -155,7 +157,7 @@ function FrontDetails(): ReactElement {
 function BackDetails(): ReactElement {
   return (
     <>
-      <Path d="M0 286v60" stroke={UNIFORM_SHADOW} strokeWidth={3} />
+      <Path d="M0 286v60" stroke={JERSEY_SHADOW} strokeWidth={3} />
       <Text
         x={0}
         y={198}
