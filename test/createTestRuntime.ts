@@ -2,6 +2,7 @@ import { type ProgressSeed, seedProgress } from '../dev/seedProgress';
 import { createRuntime } from '../src/createRuntime';
 import { bundledContent } from '../src/data/bundledContent';
 import { type Catalog, createCatalog } from '../src/data/catalog';
+import type { ItemProgress } from '../src/domain/mastery';
 import type { SessionRecord } from '../src/store/schema';
 import { createFakeProgressStore } from './fakes/fakeProgressStore';
 import { createFakeServices, type FakeServices } from './fakes/fakeServices';
@@ -35,6 +36,9 @@ export function createTestRuntime({
     actions: runtime.progress.actions,
     getState: runtime.progress.state.getState,
     getXp: () => runtime.progress.state.getState().profile?.xp,
+    /** The stored entries of every category, by item id. */
+    getProgressByItemId: (): Record<string, ItemProgress> =>
+      Object.assign({}, ...Object.values(runtime.progress.state.getState().itemProgress)),
     /** Newest first. */
     getSessionRecords(): SessionRecord[] {
       const onLoad = jest.fn();

@@ -17,17 +17,19 @@ it('does not count an item as missed before its first wrong answer', () => {
 
 describe('summarizeMastery', () => {
   const items = ['a', 'b', 'c', 'd'].map((id) => createItem(id));
-  const progressById = {
-    a: createItemProgress({ box: 5 }),
-    b: createItemProgress({ box: 4 }),
-    c: createItemProgress({ box: 3 }),
+  const progressByCategory = {
+    pitching: {
+      a: createItemProgress({ box: 5 }),
+      b: createItemProgress({ box: 4 }),
+      c: createItemProgress({ box: 3 }),
+    },
   };
 
   it('counts an item as mastered from box 4', () => {
-    expect(summarizeMastery(items, progressById).masteredCount).toBe(2);
+    expect(summarizeMastery(items, progressByCategory).masteredCount).toBe(2);
   });
 
   it('counts each box up to 4 as partial progress', () => {
-    expect(summarizeMastery(items, progressById).partialFraction).toBe(11 / 16);
+    expect(summarizeMastery(items, progressByCategory).partialFraction).toBe(11 / 16);
   });
 });

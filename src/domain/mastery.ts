@@ -14,7 +14,8 @@ export interface ItemProgress {
   lastSeenAt: string | null;
 }
 
-export type ProgressByItemId = Readonly<Record<string, ItemProgress>>;
+/** By category id, then by item id, so that a change copies one category and not every item. */
+export type ProgressByCategory = Readonly<Record<string, Readonly<Record<string, ItemProgress>>>>;
 
 export interface MasterySummary {
   itemCount: number;
@@ -32,8 +33,8 @@ const INITIAL_PROGRESS: ItemProgress = {
   lastSeenAt: null,
 };
 
-export function getItemProgress(progressById: ProgressByItemId, item: Item): ItemProgress {
-  return progressById[item.id] ?? INITIAL_PROGRESS;
+export function getItemProgress(progressByCategory: ProgressByCategory, item: Item): ItemProgress {
+  return progressByCategory[item.categoryId]?.[item.id] ?? INITIAL_PROGRESS;
 }
 
 export function applyView(progress: ItemProgress, seenAt: string): ItemProgress {
@@ -65,12 +66,12 @@ export function isMissed(progress: ItemProgress): boolean {
 
 export function summarizeMastery(
   items: readonly Item[],
-  progressById: ProgressByItemId,
+  progressByCategory: ProgressByCategory,
 ): MasterySummary {
   let masteredCount = 0;
   let boxTotal = 0;
   for (const item of items) {
-    const progress = getItemProgress(progressById, item);
+    const progress = getItemProgress(progressByCategory, item);
     masteredCount += isMastered(progress) ? 1 : 0;
     boxTotal += Math.min(progress.box, MASTERED_BOX);
   }

@@ -20,29 +20,33 @@ describe('sortByReviewPriority', () => {
   const items = ['a', 'b', 'c'].map((id) => createItem(id));
 
   it('puts the lowest box first', () => {
-    const progressById = {
-      a: createItemProgress({ box: 3 }),
-      b: createItemProgress({ box: 1 }),
-      c: createItemProgress({ box: 2 }),
+    const progressByCategory = {
+      pitching: {
+        a: createItemProgress({ box: 3 }),
+        b: createItemProgress({ box: 1 }),
+        c: createItemProgress({ box: 2 }),
+      },
     };
 
-    expect(getIds(sortByReviewPriority(items, progressById))).toEqual(['b', 'c', 'a']);
+    expect(getIds(sortByReviewPriority(items, progressByCategory))).toEqual(['b', 'c', 'a']);
   });
 
   it('puts the oldest item of a box first', () => {
-    const progressById = {
-      a: createItemProgress({ lastSeenAt: '2027-03-03T00:00:00.000Z' }),
-      b: createItemProgress({ lastSeenAt: '2027-03-02T00:00:00.000Z' }),
-      c: createItemProgress({ lastSeenAt: '2027-03-01T00:00:00.000Z' }),
+    const progressByCategory = {
+      pitching: {
+        a: createItemProgress({ lastSeenAt: '2027-03-03T00:00:00.000Z' }),
+        b: createItemProgress({ lastSeenAt: '2027-03-02T00:00:00.000Z' }),
+        c: createItemProgress({ lastSeenAt: '2027-03-01T00:00:00.000Z' }),
+      },
     };
 
-    expect(getIds(sortByReviewPriority(items, progressById))).toEqual(['c', 'b', 'a']);
+    expect(getIds(sortByReviewPriority(items, progressByCategory))).toEqual(['c', 'b', 'a']);
   });
 
   it('puts a missed item before the never-seen items, which keep their order', () => {
-    const progressById = { c: createItemProgress({ wrong: 1 }) };
+    const progressByCategory = { pitching: { c: createItemProgress({ wrong: 1 }) } };
 
-    expect(getIds(sortByReviewPriority(items, progressById))).toEqual(['c', 'a', 'b']);
+    expect(getIds(sortByReviewPriority(items, progressByCategory))).toEqual(['c', 'a', 'b']);
   });
 });
 
@@ -65,7 +69,8 @@ describe('selectSessionItems', () => {
 describe('selectCurrentCategoryId', () => {
   function masterItems(categoryId: string, count: number) {
     const items = createCategoryItems(categoryId).slice(0, count);
-    return Object.fromEntries(items.map(({ id }) => [id, createItemProgress({ box: 4 })]));
+    const entries = items.map(({ id }) => [id, createItemProgress({ box: 4 })]);
+    return { [categoryId]: Object.fromEntries(entries) };
   }
 
   it.each([
@@ -80,9 +85,9 @@ describe('selectCurrentCategoryId', () => {
       { ...masterItems('a', 10), ...masterItems('b', 10) },
       'b',
     ],
-  ])('%s', (_, lastPracticedId, progressById, expectedId) => {
+  ])('%s', (_, lastPracticedId, progressByCategory, expectedId) => {
     expect(
-      selectCurrentCategoryId(['a', 'b'], lastPracticedId, createCategoryItems, progressById),
+      selectCurrentCategoryId(['a', 'b'], lastPracticedId, createCategoryItems, progressByCategory),
     ).toBe(expectedId);
   });
 });

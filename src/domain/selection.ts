@@ -1,6 +1,6 @@
 import { getElement, rotateArray } from './arrays';
 import type { Dialogue, Item } from './content';
-import { getItemProgress, type ProgressByItemId, summarizeMastery } from './mastery';
+import { getItemProgress, type ProgressByCategory, summarizeMastery } from './mastery';
 import { isAskable } from './questions';
 
 export const SESSION_ITEM_COUNT = 8;
@@ -12,11 +12,11 @@ const NEVER_SEEN_SORT_KEY = 'never';
 /** Sorts by lowest box, then oldest `lastSeenAt`. Never-seen items end their box, in order. */
 export function sortByReviewPriority(
   items: readonly Item[],
-  progressById: ProgressByItemId,
+  progressByCategory: ProgressByCategory,
 ): Item[] {
   return items
     .map((item, index) => {
-      const { box, lastSeenAt } = getItemProgress(progressById, item);
+      const { box, lastSeenAt } = getItemProgress(progressByCategory, item);
       return { item, index, sortKey: `${box} ${lastSeenAt ?? NEVER_SEEN_SORT_KEY}` };
     })
     .sort((first, second) => {
@@ -35,13 +35,13 @@ export function sortByReviewPriority(
 export function selectSessionItems(
   sourceItems: readonly Item[],
   allItems: readonly Item[],
-  progressById: ProgressByItemId,
+  progressByCategory: ProgressByCategory,
   isEligible: (item: Item) => boolean = () => true,
 ): Item[] {
   function takeItems(items: readonly Item[], count: number): Item[] {
     // Eligibility is checked last and lazily, since it normalizes text.
     const selected: Item[] = [];
-    for (const item of sortByReviewPriority(items, progressById)) {
+    for (const item of sortByReviewPriority(items, progressByCategory)) {
       if (selected.length === count) {
         break;
       }
@@ -71,13 +71,13 @@ export function selectCurrentCategoryId(
   categoryIds: readonly string[],
   lastPracticedCategoryId: string | null,
   getCategoryItems: (categoryId: string) => readonly Item[],
-  progressById: ProgressByItemId,
+  progressByCategory: ProgressByCategory,
 ): string {
   const startIndex = categoryIds.findIndex((id) => id === lastPracticedCategoryId);
   const orderedIds = rotateArray(categoryIds, Math.max(0, startIndex));
   const unfinishedId = orderedIds.find((id) => {
     const items = getCategoryItems(id);
-    const { masteredCount } = summarizeMastery(items, progressById);
+    const { masteredCount } = summarizeMastery(items, progressByCategory);
     if (masteredCount >= CATEGORY_ADVANCE_FRACTION * items.length) {
       return false;
     }

@@ -58,10 +58,17 @@ export class Transaction {
   }
 
   updateItemProgress(item: Item, update: (progress: ItemProgress) => ItemProgress): void {
-    const entry = { [item.id]: update(getItemProgress(this.data.itemProgress, item)) };
+    const { itemProgress } = this.data;
     const definition = DOCUMENTS.items(item.categoryId);
-    this.writeDocument(definition, { ...this.readDocument(definition), ...entry });
-    this.data = { ...this.data, itemProgress: { ...this.data.itemProgress, ...entry } };
+    const categoryProgress = {
+      ...this.readDocument(definition),
+      [item.id]: update(getItemProgress(itemProgress, item)),
+    };
+    this.writeDocument(definition, categoryProgress);
+    this.data = {
+      ...this.data,
+      itemProgress: { ...itemProgress, [item.categoryId]: categoryProgress },
+    };
   }
 
   /** An empty `note` removes the item's entry. */

@@ -25,7 +25,10 @@ it('does not mark an item as seen when it is starred', () => {
 
   actions.toggleStar(item);
 
-  expect(getState().itemProgress[item.id]).toMatchObject({ starred: true, lastSeenAt: null });
+  expect(getState().itemProgress[item.categoryId]?.[item.id]).toMatchObject({
+    starred: true,
+    lastSeenAt: null,
+  });
 });
 
 it('awards the daily goal bonus once for a date', () => {

@@ -76,7 +76,7 @@ describe('a failed write', () => {
 
     expect(getState()).toMatchObject({
       profile: { xp: 10 },
-      itemProgress: { [item.id]: { box: 1 } },
+      itemProgress: { [item.categoryId]: { [item.id]: { box: 1 } } },
     });
   });
 

@@ -1,6 +1,6 @@
 import { DAILY_GOAL_SECONDS } from '../domain/dailyGoal';
 import type { LocalDate, LocalMonth } from '../domain/dates';
-import type { ProgressByItemId } from '../domain/mastery';
+import type { ProgressByCategory } from '../domain/mastery';
 import type { ProgressStore } from '../services/ProgressStore';
 import { readDocument, replayPendingWrites } from './documentStorage';
 import {
@@ -18,7 +18,7 @@ export interface ProgressData {
   profile: Profile | null;
   study: Study;
   results: Results;
-  itemProgress: ProgressByItemId;
+  itemProgress: ProgressByCategory;
   /** By item id. */
   notes: Readonly<Record<string, string>>;
   activityByMonth: Readonly<Record<LocalMonth, MonthActivity>>;
@@ -64,10 +64,11 @@ export function loadProgressData(
   }
   replayPendingWrites(store);
 
-  const itemProgress = {};
+  const itemProgress = Object.fromEntries(
+    categoryIds.map((categoryId) => [categoryId, readDocument(store, DOCUMENTS.items(categoryId))]),
+  );
   const notes = {};
   for (const categoryId of categoryIds) {
-    Object.assign(itemProgress, readDocument(store, DOCUMENTS.items(categoryId)));
     Object.assign(notes, readDocument(store, DOCUMENTS.notes(categoryId)));
   }
   const activityByMonth = Object.fromEntries(

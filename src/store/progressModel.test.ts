@@ -51,14 +51,14 @@ function createCommand(
   };
 }
 
-function expectStateToMatch(model: Model, { getState, getXp }: TestRuntime) {
-  const { itemProgress, notes, activityByMonth } = getState();
+function expectStateToMatch(model: Model, { getState, getXp, getProgressByItemId }: TestRuntime) {
+  const { notes, activityByMonth } = getState();
   const goalCount = Object.values(activityByMonth)
     .flatMap(Object.values)
     .filter((seconds) => seconds >= DAILY_GOAL_SECONDS).length;
 
   expect(getXp()).toBe(model.answerAndSessionXp + 20 * goalCount);
-  expect(itemProgress).toMatchObject(model.items);
+  expect(getProgressByItemId()).toMatchObject(model.items);
   expect(notes).toEqual(model.notes);
 }
 

@@ -1,6 +1,6 @@
 import type { Catalog } from '../data/catalog';
 import type { Item } from '../domain/content';
-import type { ProgressByItemId } from '../domain/mastery';
+import type { ProgressByCategory } from '../domain/mastery';
 import { buildQuestion, type Question } from '../domain/questions';
 import { shuffleArray } from '../domain/random';
 import { selectSessionItems } from '../domain/selection';
@@ -19,7 +19,7 @@ export interface QuizPlan {
   /** One for each of `items`, shuffled. */
   questions: Question[];
   /** The item progress when the session began. */
-  initialProgress: ProgressByItemId;
+  initialProgress: ProgressByCategory;
 }
 
 interface QuizPlanDependencies {

@@ -1,4 +1,4 @@
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { catalog, createTestRuntime } from '../../test/createTestRuntime';
 import { createFakeProgressStore } from '../../test/fakes/fakeProgressStore';
 import version1 from '../../test/fixtures/storageVersion1.json';
 
@@ -22,7 +22,11 @@ describe('storage version 1', () => {
       profile: version1.profile,
       study: version1.study,
       results: version1.results,
-      itemProgress: { ...version1['items/first_words'], ...version1['items/pitching'] },
+      itemProgress: {
+        ...Object.fromEntries(catalog.categories.map(({ id }) => [id, {}])),
+        first_words: version1['items/first_words'],
+        pitching: version1['items/pitching'],
+      },
       notes: version1['notes/pitching'],
       activityByMonth: {
         '2027-02': version1['activity/2027-02'],

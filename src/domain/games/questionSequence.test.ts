@@ -16,7 +16,7 @@ function drawItemIds(count: number, options: Partial<QuestionSequenceOptions> = 
   const getQuestion = createQuestionSequence({
     candidates,
     categoryId: null,
-    progressById: {},
+    progressByCategory: {},
     random: createSeededRandom(),
     ...options,
   });
@@ -24,9 +24,11 @@ function drawItemIds(count: number, options: Partial<QuestionSequenceOptions> = 
 }
 
 it('asks seen items first', () => {
-  const progressById = { item2: createItemProgress(), item5: createItemProgress() };
+  const progressByCategory = {
+    pitching: { item2: createItemProgress(), item5: createItemProgress() },
+  };
 
-  expect(drawItemIds(2, { progressById }).sort()).toEqual(['item2', 'item5']);
+  expect(drawItemIds(2, { progressByCategory }).sort()).toEqual(['item2', 'item5']);
 });
 
 it('asks every item before repeating one', () => {

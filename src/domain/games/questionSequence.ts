@@ -1,6 +1,6 @@
 import { getElement } from '../arrays';
 import type { Item } from '../content';
-import { getItemProgress, isSeen, type ProgressByItemId } from '../mastery';
+import { getItemProgress, isSeen, type ProgressByCategory } from '../mastery';
 import { buildQuestion, isAskable, type Question } from '../questions';
 import { type RandomSource, shuffleArray } from '../random';
 
@@ -16,7 +16,7 @@ export interface QuestionSequenceOptions {
   candidates: readonly Item[];
   /** Limits the asked items. Null stands for all categories. */
   categoryId: string | null;
-  progressById: ProgressByItemId;
+  progressByCategory: ProgressByCategory;
   random: RandomSource;
   /** Called only for an item that is about to be asked, so it may be slow. */
   isEligible?(item: Item): boolean;
@@ -29,7 +29,7 @@ export interface QuestionSequenceOptions {
 export function createQuestionSequence({
   candidates,
   categoryId,
-  progressById,
+  progressByCategory,
   random,
   isEligible = () => true,
 }: QuestionSequenceOptions): (questionIndex: number) => Question {
@@ -39,7 +39,7 @@ export function createQuestionSequence({
 
   function refillQueue(): void {
     const shuffled = shuffleArray(items, random);
-    const isItemSeen = (item: Item): boolean => isSeen(getItemProgress(progressById, item));
+    const isItemSeen = (item: Item): boolean => isSeen(getItemProgress(progressByCategory, item));
     queue = [...shuffled.filter(isItemSeen), ...shuffled.filter((item) => !isItemSeen(item))];
   }
 

@@ -59,7 +59,7 @@ it('keeps the row of a removed star, so that it can be put back', () => {
   pressButton('Remove star: fastball');
   pressButton('Star: fastball');
 
-  expect(app.getState().itemProgress[FASTBALL.id]?.starred).toBe(true);
+  expect(app.getProgressByItemId()[FASTBALL.id]?.starred).toBe(true);
 });
 
 it('drops the row of a removed star once the user leaves', () => {

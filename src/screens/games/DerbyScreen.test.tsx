@@ -52,7 +52,7 @@ describe('typed mode', () => {
 
     submitTypedAnswer('xyz');
 
-    expect(app.getState().itemProgress[item.id]).toMatchObject({ wrong: 1 });
+    expect(app.getProgressByItemId()[item.id]).toMatchObject({ wrong: 1 });
   });
 
   it('clears the field after an answer', () => {
@@ -102,7 +102,7 @@ describe('typed mode', () => {
     finishFeedback();
 
     expect(readPromptItem()).not.toBe(item);
-    expect(app.getState().itemProgress).toEqual({});
+    expect(app.getProgressByItemId()).toEqual({});
   });
 
   it('keeps a half-typed answer through a pause', () => {

@@ -82,7 +82,7 @@ describe('a pitch', () => {
 
     advanceTime(PITCH_DURATION_MS);
 
-    expect(app.getState().itemProgress).toEqual({});
+    expect(app.getProgressByItemId()).toEqual({});
   });
 
   it('counts a double tap once', () => {

@@ -66,7 +66,7 @@ export function useGame<Score extends GameScore>({
       getQuestion: createQuestionSequence({
         candidates: usesShortItems ? catalog.items.filter(isShortItem) : catalog.items,
         categoryId,
-        progressById: itemProgress,
+        progressByCategory: itemProgress,
         random,
         isEligible,
       }),

@@ -72,7 +72,7 @@ describe('a question', () => {
 
     const item = answerQuestion(app, true);
 
-    expect(app.getState().itemProgress[item.id]).toMatchObject({ box: 1, correct: 1 });
+    expect(app.getProgressByItemId()[item.id]).toMatchObject({ box: 1, correct: 1 });
   });
 
   it('shows the text when its clip fails', () => {

@@ -48,7 +48,7 @@ describe('direction', () => {
     switchDirection();
 
     expect(app.getXp()).toBe(700);
-    expect(app.getState().itemProgress.pitching_changeup?.box).toBe(4);
+    expect(app.getProgressByItemId().pitching_changeup?.box).toBe(4);
   });
 
   it('changes nothing on Cancel', () => {

@@ -8,7 +8,7 @@ import { HeroButton } from '../../../components/HeroButton';
 import { ThemedIcon } from '../../../components/ThemedIcon';
 import type { Item } from '../../../domain/content';
 import { getLocalized } from '../../../domain/language';
-import { getItemProgress, isSeen, type ProgressByItemId } from '../../../domain/mastery';
+import { getItemProgress, isSeen, type ProgressByCategory } from '../../../domain/mastery';
 import { isAskable } from '../../../domain/questions';
 import { useCurrentCategory } from '../../../hooks/useCurrentCategory';
 import { useLanguages } from '../../../hooks/useLanguages';
@@ -17,13 +17,16 @@ import { useRuntime } from '../../../hooks/useRuntime';
 
 function getSessionKind(
   categoryItems: readonly Item[],
-  progressById: ProgressByItemId,
+  progressByCategory: ProgressByCategory,
 ): 'first' | 'review' | 'reviewOnly' {
-  if (!Object.values(progressById).some(isSeen)) {
+  const hasSeenItem = Object.values(progressByCategory).some((categoryProgress) =>
+    Object.values(categoryProgress).some(isSeen),
+  );
+  if (!hasSeenItem) {
     return 'first';
   }
   const hasNewItems = categoryItems.some(
-    (item) => !isSeen(getItemProgress(progressById, item)) && isAskable(item),
+    (item) => !isSeen(getItemProgress(progressByCategory, item)) && isAskable(item),
   );
   return hasNewItems ? 'review' : 'reviewOnly';
 }
