@@ -1,6 +1,6 @@
-/** The benchmark's baseline: the app's runtime, providers and navigators around empty screens. */
+/** The benchmark's baseline: the app's runtime, providers and navigators around an empty screen. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createStaticNavigation, StackActions, useNavigation } from '@react-navigation/native';
+import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -9,15 +9,8 @@ import { ActionButton } from '../src/components/ActionButton';
 import { TabBar } from '../src/navigation/TabBar';
 import { renderPreview } from './renderPreview';
 
-function EmptyTab(): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <ActionButton label="Open" onPress={() => navigation.dispatch(StackActions.push('Empty'))} />
-  );
-}
-
 function EmptyScreen(): ReactElement {
-  return <ActionButton label="Back" onPress={useNavigation().goBack} />;
+  return <ActionButton label="Baseline" onPress={() => undefined} />;
 }
 
 const screenOptions = { headerShown: false };
@@ -25,13 +18,13 @@ const screenOptions = { headerShown: false };
 const tabNavigator = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions,
-  screens: { Home: EmptyTab },
+  screens: { Home: EmptyScreen },
 });
 
 const Navigation = createStaticNavigation(
   createNativeStackNavigator({
     screenOptions,
-    screens: { Tabs: tabNavigator, Empty: EmptyScreen },
+    screens: { Tabs: tabNavigator },
   }),
 );
 
