@@ -2,9 +2,10 @@ import path from 'node:path';
 
 import { transformAsync } from '@babel/core';
 import tailwindcss from 'tailwindcss';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig, normalizePath, type Plugin } from 'vite';
 
 const PROJECT_ROOT = path.resolve(import.meta.dirname, '..');
+const SOURCE_DIRECTORY = normalizePath(path.join(PROJECT_ROOT, 'src'));
 
 /** The libraries ship `.web.*` files of their own. The app has none. */
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -12,16 +13,12 @@ const JSX = { runtime: 'automatic', importSource: 'nativewind' } as const;
 /** Some React Native libraries have JSX in `.js` files. */
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
-/** Reanimated needs the same Babel plugin here as under Metro. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
+/** Runs the Babel plugins that Metro runs on `src/`: React Compiler and Reanimated's worklets. */
+const babelPlugin: Plugin = {
+  name: 'babel',
   enforce: 'pre',
   async transform(code, filename) {
-    if (
-      !filename.includes('/src/') ||
-      filename.includes('/node_modules/') ||
-      !code.includes('react-native-reanimated')
-    ) {
+    if (!filename.startsWith(SOURCE_DIRECTORY) || !/\.tsx?$/.test(filename)) {
       return null;
     }
     const result = await transformAsync(code, {
@@ -29,7 +26,7 @@ const workletsPlugin: Plugin = {
       configFile: false,
       sourceMaps: true,
       parserOpts: { plugins: ['typescript', 'jsx'] },
-      plugins: ['react-native-worklets/plugin'],
+      plugins: ['babel-plugin-react-compiler', 'react-native-worklets/plugin'],
     });
     return { code: result?.code ?? code, map: result?.map };
   },
@@ -41,7 +38,7 @@ export default defineConfig(({ mode }) => ({
   cacheDir: path.join(PROJECT_ROOT, 'node_modules/.vite'),
   // Without the fallback to index.html, a missing clip is a 404.
   appType: 'mpa',
-  plugins: [workletsPlugin],
+  plugins: [babelPlugin],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   oxc: { jsx: JSX },

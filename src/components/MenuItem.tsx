@@ -30,14 +30,14 @@ export function MenuItem({
   titleColor,
   subtitle,
   icon,
-  leading = icon && <ThemedIcon icon={icon} />,
+  leading,
   onPress,
-  trailing = onPress && <ThemedIcon icon={ChevronRight} size={20} />,
+  trailing,
   ...accessibilityProps
 }: MenuItemProps): ReactElement {
   const content = (
     <>
-      {leading}
+      {leading ?? (icon && <ThemedIcon icon={icon} />)}
       <View className="flex-1 gap-0.5">
         <ThemedText variant="label" color={titleColor}>
           {title}
@@ -48,7 +48,7 @@ export function MenuItem({
           </ThemedText>
         )}
       </View>
-      {trailing}
+      {trailing ?? (onPress && <ThemedIcon icon={ChevronRight} size={20} />)}
     </>
   );
   if (onPress === undefined) {
