@@ -5,7 +5,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SnackbarProvider } from './components/Snackbar';
 import type { Runtime } from './createRuntime';
-import { useLanguages } from './hooks/useLanguages';
+import { getLanguagePair } from './domain/language';
+import { LanguagesContext } from './hooks/useLanguages';
 import { RuntimeContext, useRuntime } from './hooks/useRuntime';
 import { useSetting } from './hooks/useSetting';
 import { createI18n } from './i18n/createI18n';
@@ -13,8 +14,8 @@ import { ThemeProvider } from './theme/ThemeProvider';
 
 function PreferenceProviders({ children }: { children: ReactNode }): ReactElement {
   const { services } = useRuntime();
-  const { base } = useLanguages();
-  const i18n = useMemo(() => createI18n(base), [base]);
+  const languages = getLanguagePair(useSetting('direction'));
+  const i18n = useMemo(() => createI18n(languages.base), [languages]);
   const appearance = useSetting('appearance');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
@@ -23,10 +24,12 @@ function PreferenceProviders({ children }: { children: ReactNode }): ReactElemen
 
   return (
     <I18nextProvider i18n={i18n}>
-      <ThemeProvider scheme={scheme} className="flex-1">
-        <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-        <SnackbarProvider>{children}</SnackbarProvider>
-      </ThemeProvider>
+      <LanguagesContext value={languages}>
+        <ThemeProvider scheme={scheme} className="flex-1">
+          <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+          <SnackbarProvider>{children}</SnackbarProvider>
+        </ThemeProvider>
+      </LanguagesContext>
     </I18nextProvider>
   );
 }

@@ -1,6 +1,10 @@
+import { createContext, useContext } from 'react';
+
 import { getLanguagePair, type LanguagePair } from '../domain/language';
-import { useSetting } from './useSetting';
+
+/** A context, so that the many components that read it add no subscriptions to the progress. */
+export const LanguagesContext = createContext<LanguagePair>(getLanguagePair('en_to_es'));
 
 export function useLanguages(): LanguagePair {
-  return getLanguagePair(useSetting('direction'));
+  return useContext(LanguagesContext);
 }
