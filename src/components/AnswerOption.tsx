@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -38,22 +38,25 @@ interface AnswerOptionProps {
   text: string;
   language: Language;
   status: AnswerStatus;
-  onPress(): void;
+  /** Returns the option's status after the pick. */
+  onPick(): AnswerStatus;
   /** A `tile` is centered and shares a grid row equally with its sibling. */
   layout?: 'row' | 'tile';
   textVariant?: TextVariant;
 }
 
+/** Takes its color in the frame after its tap. Its icon and the rest of the screen follow in a transition. */
 export function AnswerOption({
   text,
   language,
   status,
-  onPress,
+  onPick,
   layout = 'row',
   textVariant = 'label',
 }: AnswerOptionProps): ReactElement {
   const { t } = useTranslation();
-  const { className, color } = STATUSES[status];
+  const [optimisticStatus, setOptimisticStatus] = useOptimistic(status);
+  const { className, color } = STATUSES[optimisticStatus];
   const isTile = layout === 'tile';
   const isMarked = status === 'correct' || status === 'wrong';
   const markedLabel = status === 'correct' ? 'quiz.optionCorrect' : 'quiz.optionWrong';
@@ -64,7 +67,7 @@ export function AnswerOption({
       aria-label={isMarked ? t(markedLabel, { text }) : text}
       accessibilityLanguage={LOCALES[language]}
       disabled={status !== 'idle'}
-      onPress={onPress}
+      onPress={() => startTransition(() => setOptimisticStatus(onPick()))}
       className={`min-h-14 justify-center rounded-control border py-3 ${layoutClassName} ${className}`}
     >
       <ThemedText variant={textVariant} color={color} className={isTile ? 'text-center' : ''}>

@@ -7,7 +7,6 @@ import type { QuizQuestion } from '../domain/quiz';
 import type { Quiz } from '../hooks/useQuiz';
 import { useScrollReset } from '../hooks/useScrollReset';
 import { AnswerOption, getAnswerStatus } from './AnswerOption';
-import { DeferredContent } from './DeferredContent';
 import { FeedbackPanel } from './FeedbackPanel';
 import { ScreenLayout } from './ScreenLayout';
 import { ThemedText } from './ThemedText';
@@ -39,19 +38,17 @@ export function QuizLayout({
 
   return (
     <ScreenLayout
-      header={<DeferredContent>{header}</DeferredContent>}
+      header={header}
       scrollRef={scrollRef}
       contentClassName="pt-5"
       footer={
-        <DeferredContent>
-          {pickedIndex !== null && (
-            <FeedbackPanel
-              isCorrect={pickedIndex === correctIndex}
-              lines={feedbackLines}
-              onContinue={quiz.continueQuiz}
-            />
-          )}
-        </DeferredContent>
+        pickedIndex !== null && (
+          <FeedbackPanel
+            isCorrect={pickedIndex === correctIndex}
+            lines={feedbackLines}
+            onContinue={quiz.continueQuiz}
+          />
+        )
       }
     >
       <ThemedText variant="detail" color="foregroundMuted">
@@ -65,7 +62,7 @@ export function QuizLayout({
             text={text}
             language={optionLanguage}
             status={getAnswerStatus(index, pickedIndex, correctIndex)}
-            onPress={() => quiz.pickOption(index)}
+            onPick={() => getAnswerStatus(index, quiz.pickOption(index), correctIndex)}
           />
         ))}
       </View>

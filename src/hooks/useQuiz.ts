@@ -24,7 +24,8 @@ export interface Quiz<Question> {
   pickedIndex: number | null;
   /** The answered share of the questions, from 0 to 1. */
   fraction: number;
-  pickOption(optionIndex: number): void;
+  /** Returns the question's picked index, which a second pick does not change. */
+  pickOption(optionIndex: number): number | null;
   continueQuiz(): void;
 }
 
@@ -53,7 +54,8 @@ export function useQuiz<Question extends QuizQuestion>({
     questionCount: questions.length,
     pickedIndex: state.pickedIndexes[questionIndex] ?? null,
     fraction: state.pickedIndexes.length / questions.length,
-    pickOption: (optionIndex) => dispatch({ type: 'answer', optionIndex }),
+    pickOption: (optionIndex) =>
+      dispatch({ type: 'answer', optionIndex }).pickedIndexes[questionIndex] ?? null,
     continueQuiz: () => dispatch({ type: 'continue' }),
   };
 }

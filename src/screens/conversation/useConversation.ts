@@ -12,6 +12,7 @@ import {
   isConversationCompleted,
   isFirstTry,
   reduceConversation,
+  type Turn,
 } from '../../domain/conversation';
 import { getLocalized } from '../../domain/language';
 import { useAnswerRecorder } from '../../hooks/useAnswerRecorder';
@@ -26,7 +27,8 @@ export interface Conversation {
   state: ConversationState;
   /** The stored best when the episode began. Undefined on a first play. */
   previousBestMistakes: number | undefined;
-  pickReply(reply: EpisodeReply): void;
+  /** Returns the current turn after the pick. */
+  pickReply(reply: EpisodeReply): Turn;
   finishEpisode(): void;
 }
 
@@ -94,7 +96,7 @@ export function useConversation(episode: Episode): Conversation {
   return {
     state,
     previousBestMistakes,
-    pickReply: (reply) => dispatch({ type: 'reply', reply }),
+    pickReply: (reply) => getCurrentTurn(dispatch({ type: 'reply', reply })),
     finishEpisode: () => dispatch({ type: 'finish' }),
   };
 }

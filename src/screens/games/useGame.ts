@@ -43,7 +43,8 @@ export interface Game<Score extends GameScore = GameScore> {
   /** Undefined while the current question is open. */
   answer: Answer | undefined;
   getQuestion(questionIndex: number): Question;
-  dispatch(action: GameAction): void;
+  /** Returns the state after the action. */
+  dispatch(action: GameAction): GameState<Score>;
 }
 
 /** Runs one game, which starts on mounting. */

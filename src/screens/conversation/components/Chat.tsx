@@ -6,7 +6,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ThemedText } from '../../../components/ThemedText';
 import type { EpisodeReply } from '../../../domain/content';
-import { type ConversationState, getCurrentTurn } from '../../../domain/conversation';
+import { type ConversationState, getCurrentTurn, type Turn } from '../../../domain/conversation';
 import { getLocalized } from '../../../domain/language';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLanguages } from '../../../hooks/useLanguages';
@@ -17,7 +17,7 @@ import { ReplyPanel } from './ReplyPanel';
 
 interface ChatProps {
   state: ConversationState;
-  onReply(reply: EpisodeReply): void;
+  onReply(reply: EpisodeReply): Turn;
   onFinish(): void;
 }
 

@@ -39,7 +39,7 @@ function Correction({ reply }: { reply: EpisodeReply }): ReactElement {
 
 interface ReplyPanelProps {
   turn: Turn;
-  onReply(reply: EpisodeReply): void;
+  onReply(reply: EpisodeReply): Turn;
   /** Called for each new correction, with its position in the panel's parent. */
   onCorrectionLayout(event: LayoutChangeEvent): void;
 }
@@ -69,7 +69,7 @@ export function ReplyPanel({ turn, onReply, onCorrectionLayout }: ReplyPanelProp
             text={getLocalized(reply, 'text', target)}
             language={target}
             status={getReplyStatus(turn, reply)}
-            onPress={() => onReply(reply)}
+            onPick={() => getReplyStatus(onReply(reply), reply)}
           />
         ))}
       </View>

@@ -37,17 +37,19 @@ export function ChoicePanel({ game }: { game: Game }): ReactElement {
   const optionVariant = isLargeText ? 'detailStrong' : selectOptionVariant(texts);
   const isPromptSmall = isLargeText || item[base].length > MAX_DISPLAY_PROMPT_LENGTH;
 
-  function getStatus(index: number): AnswerStatus {
-    if (game.answer === undefined) {
-      return game.state.phase === 'ending' ? 'inactive' : 'idle';
+  function getStatus(index: number, { answers, phase }: Game['state']): AnswerStatus {
+    const answer = answers[game.state.questionIndex];
+    if (answer === undefined) {
+      return phase === 'ending' ? 'inactive' : 'idle';
     }
     // After a timeout nothing is picked, and only the correct option is marked.
-    return getAnswerStatus(index, game.answer.pickedIndex ?? correctIndex, correctIndex);
+    return getAnswerStatus(index, answer.pickedIndex ?? correctIndex, correctIndex);
   }
 
-  function pickOption(pickedIndex: number): void {
+  function pickOption(pickedIndex: number): AnswerStatus {
     const outcome = pickedIndex === correctIndex ? 'correct' : 'wrong';
-    game.dispatch({ type: 'answer', answer: { outcome, pickedIndex } });
+    const nextState = game.dispatch({ type: 'answer', answer: { outcome, pickedIndex } });
+    return getStatus(pickedIndex, nextState);
   }
 
   const buttons = texts.map((text, index) => (
@@ -57,8 +59,8 @@ export function ChoicePanel({ game }: { game: Game }): ReactElement {
       language={target}
       layout="tile"
       textVariant={optionVariant}
-      status={getStatus(index)}
-      onPress={() => pickOption(index)}
+      status={getStatus(index, game.state)}
+      onPick={() => pickOption(index)}
     />
   ));
   const rows = isLargeText ? buttons : [buttons.slice(0, 2), buttons.slice(2)];
