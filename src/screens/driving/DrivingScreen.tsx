@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
@@ -8,7 +8,8 @@ import { DriveSummary } from './components/DriveSummary';
 
 /** Shows the runner's drive, which must be started before navigating here, and then its result. */
 export function DrivingScreen(): ReactElement | null {
-  const state = useStore(useRuntime().drivingRunner.state);
+  // Deferred, so that the frame after a tap on `PauseButton` renders only that button.
+  const state = useDeferredValue(useStore(useRuntime().drivingRunner.state));
 
   if (state.status === 'idle') {
     return null;

@@ -25,7 +25,7 @@ interface ActiveDriveProps {
 /** Dark in both schemes, so that it does not glare at night. */
 export function ActiveDrive({ isPaused, position, failedItem }: ActiveDriveProps): ReactElement {
   const { t } = useTranslation();
-  const { pause, resume, skip, stop } = useRuntime().drivingRunner;
+  const { skip, stop } = useRuntime().drivingRunner;
   useKeepAwake();
   // Android's Back and the iOS swipe end the drive and stay on this screen for its result.
   usePreventRemove(true, stop);
@@ -47,7 +47,7 @@ export function ActiveDrive({ isPaused, position, failedItem }: ActiveDriveProps
       >
         <RoundIndicator position={position} failedItem={failedItem} />
         <View className="flex-1 items-center justify-center pb-1 pt-4">
-          <PauseButton isPaused={isPaused} onPress={isPaused ? resume : pause} />
+          <PauseButton />
         </View>
       </ScreenLayout>
     </ThemeProvider>
