@@ -44,6 +44,8 @@ export default defineConfig(({ mode }) => ({
   oxc: { jsx: JSX },
   css: { postcss: { plugins: [tailwindcss(path.join(PROJECT_ROOT, 'tailwind.config.js'))] } },
   optimizeDeps: {
+    // React Compiler adds this import after the dependency scan has read the source.
+    include: ['react/compiler-runtime'],
     rolldownOptions: {
       resolve: { extensions: EXTENSIONS },
       moduleTypes: MODULE_TYPES,
