@@ -28,6 +28,19 @@ describe('a card', () => {
     expect(app.services.audioPlayer.playedFiles).toEqual([firstItem.audioEs]);
   });
 
+  it('is counted as seen once for two taps before a render', () => {
+    const app = renderApp();
+    pressButton(/^Start Training/);
+    const button = screen.getByRole('button', { name: 'Flip the card' });
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(app.getProgressByItemId()[firstItem.id]?.seen).toBe(1);
+  });
+
   it('plays its answer slowly', () => {
     const app = renderApp();
     flipFirstCard();

@@ -1,12 +1,11 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { BasePressable } from '../../../components/BasePressable';
 import { ContentCard } from '../../../components/ContentCard';
-import { DeferredContent } from '../../../components/DeferredContent';
 import { DialectBadge } from '../../../components/DialectBadge';
 import { ItemRemarks } from '../../../components/ItemRemarks';
 import { PlayButton } from '../../../components/PlayButton';
@@ -19,8 +18,6 @@ import { useLanguages } from '../../../hooks/useLanguages';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { SHADOWS } from '../../../theme/tokens';
 
-const FLIP_DURATION_MS = 240;
-const EDGE_ON_DEGREES = 90;
 const STACKED_CARD_CLASS_NAME =
   'h-2 rounded-t-card border-x border-t border-outline bg-card-background';
 
@@ -83,6 +80,7 @@ interface FlashcardProps extends CardFaceProps {
   cardIndex: number;
   cardCount: number;
   isFlipped: boolean;
+  rotationDegrees: SharedValue<number>;
 }
 
 export function Flashcard({
@@ -90,6 +88,7 @@ export function Flashcard({
   cardIndex,
   cardCount,
   isFlipped,
+  rotationDegrees,
   onFlip,
 }: FlashcardProps): ReactElement {
   const { t } = useTranslation();
@@ -97,16 +96,9 @@ export function Flashcard({
   const category = getLocalized(useRuntime().catalog.getCategory(item.categoryId), 'name', base);
   const remainingCount = cardCount - cardIndex - 1;
   const Face = isFlipped ? CardBack : CardFront;
-
-  // The card turns from edge-on to flat, and the new face renders while it is still edge-on.
-  const rotationDegrees = useSharedValue(0);
   const flipStyle = useAnimatedStyle(() => ({
     transform: [{ perspective: 1200 }, { rotateY: `${rotationDegrees.get()}deg` }],
   }));
-  useEffect(() => {
-    rotationDegrees.set(isFlipped ? -EDGE_ON_DEGREES : EDGE_ON_DEGREES);
-    rotationDegrees.set(withTiming(0, { duration: FLIP_DURATION_MS }));
-  }, [rotationDegrees, isFlipped]);
 
   return (
     <View className="grow">
@@ -117,18 +109,16 @@ export function Flashcard({
         className={`mx-3.5 ${STACKED_CARD_CLASS_NAME} ${remainingCount > 0 ? '' : 'opacity-0'}`}
       />
       <Animated.View style={[{ flexGrow: 1 }, flipStyle]}>
-        <DeferredContent>
-          <ContentCard className="grow" style={SHADOWS.raised}>
-            <View className="flex-row items-center gap-2.5 pl-5 pr-2 pt-2">
-              {item.dialect !== 'neutral' && <DialectBadge dialect={item.dialect} />}
-              <ThemedText variant="detail" color="foregroundMuted" className="flex-1">
-                {t('training.cardPosition', { category, number: cardIndex + 1, total: cardCount })}
-              </ThemedText>
-              <StarButton item={item} />
-            </View>
-            <Face item={item} onFlip={onFlip} />
-          </ContentCard>
-        </DeferredContent>
+        <ContentCard className="grow" style={SHADOWS.raised}>
+          <View className="flex-row items-center gap-2.5 pl-5 pr-2 pt-2">
+            {item.dialect !== 'neutral' && <DialectBadge dialect={item.dialect} />}
+            <ThemedText variant="detail" color="foregroundMuted" className="flex-1">
+              {t('training.cardPosition', { category, number: cardIndex + 1, total: cardCount })}
+            </ThemedText>
+            <StarButton item={item} />
+          </View>
+          <Face item={item} onFlip={onFlip} />
+        </ContentCard>
       </Animated.View>
     </View>
   );

@@ -1,17 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../../components/ActionButton';
-import { DeferredContent } from '../../../components/DeferredContent';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import { getElement } from '../../../domain/arrays';
 import type { Item } from '../../../domain/content';
-import { getLocalized } from '../../../domain/language';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLanguages } from '../../../hooks/useLanguages';
-import { useRuntime } from '../../../hooks/useRuntime';
 import { useScrollReset } from '../../../hooks/useScrollReset';
+import { useFlashcards } from '../useFlashcards';
 import { Flashcard } from './Flashcard';
 import { TrainingHeader } from './TrainingHeader';
 
@@ -22,46 +19,18 @@ interface VocabularyStepProps {
 
 export function VocabularyStep({ cards, onFinish }: VocabularyStepProps): ReactElement {
   const { t } = useTranslation();
-  const { progress, clipPlayer } = useRuntime();
-  const { base, target } = useLanguages();
-  const [cardIndex, setCardIndex] = useState(0);
-  const [isFlipped, setIsFlipped] = useState(false);
-  const [seenCount, setSeenCount] = useState(0);
+  const { base } = useLanguages();
+  const { item, cardIndex, isFlipped, isCardSeen, rotationDegrees, flipCard, showNextCard } =
+    useFlashcards(cards, onFinish);
   const scrollRef = useScrollReset(cardIndex);
-  const item = getElement(cards, cardIndex);
-  const isCardSeen = seenCount > cardIndex;
+  const seenCount = isCardSeen ? cardIndex + 1 : cardIndex;
   useAnnouncement(isFlipped ? null : item[base]);
-
-  function flipCard(): void {
-    setIsFlipped(!isFlipped);
-    if (!isFlipped) {
-      clipPlayer.playClip(getLocalized(item, 'audio', target));
-    }
-    if (!isCardSeen) {
-      setSeenCount(cardIndex + 1);
-      progress.actions.markItemSeen(item);
-    }
-  }
-
-  function showNextCard(): void {
-    if (cardIndex + 1 === cards.length) {
-      onFinish();
-      return;
-    }
-    clipPlayer.stopClip();
-    setCardIndex(cardIndex + 1);
-    setIsFlipped(false);
-  }
 
   return (
     <ScreenLayout
       scrollRef={scrollRef}
       contentClassName="pb-8 pt-4"
-      header={
-        <DeferredContent>
-          <TrainingHeader step="vocabulary" fraction={seenCount / cards.length} />
-        </DeferredContent>
-      }
+      header={<TrainingHeader step="vocabulary" fraction={seenCount / cards.length} />}
       footer={
         <ScreenFooter>
           <ActionButton
@@ -76,6 +45,7 @@ export function VocabularyStep({ cards, onFinish }: VocabularyStepProps): ReactE
         cardIndex={cardIndex}
         cardCount={cards.length}
         isFlipped={isFlipped}
+        rotationDegrees={rotationDegrees}
         onFlip={flipCard}
       />
     </ScreenLayout>

@@ -1,0 +1,87 @@
+import { startTransition, useEffect } from 'react';
+import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { getElement } from '../../domain/arrays';
+import type { Item } from '../../domain/content';
+import {
+  createFlashcards,
+  type FlashcardsEvent,
+  type FlashcardsState,
+  isDeckFinished,
+  isShowingBack,
+  reduceFlashcards,
+} from '../../domain/flashcards';
+import { getLocalized } from '../../domain/language';
+import { useLanguages } from '../../hooks/useLanguages';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useStateMachine } from '../../hooks/useStateMachine';
+
+const EDGE_ON_DEGREES = 90;
+const TURN_AWAY = { duration: 80, easing: Easing.linear };
+const TURN_BACK = { duration: 200, easing: Easing.out(Easing.quad) };
+
+export interface Flashcards {
+  item: Item;
+  cardIndex: number;
+  isFlipped: boolean;
+  isCardSeen: boolean;
+  rotationDegrees: SharedValue<number>;
+  flipCard(): void;
+  showNextCard(): void;
+}
+
+/**
+ * A tap turns the card edge-on without a render. The new face renders in a transition meanwhile,
+ * and the card turns back once that face is committed.
+ */
+export function useFlashcards(cards: readonly Item[], onFinish: () => void): Flashcards {
+  const { progress, clipPlayer } = useRuntime();
+  const { target } = useLanguages();
+  const rotationDegrees = useSharedValue(0);
+
+  function handleTransition(next: FlashcardsState, previous: FlashcardsState): void {
+    if (isDeckFinished(next)) {
+      onFinish();
+      return;
+    }
+    const awayDegrees = isShowingBack(next) ? EDGE_ON_DEGREES : -EDGE_ON_DEGREES;
+    rotationDegrees.set(withTiming(awayDegrees, TURN_AWAY));
+    const item = getElement(cards, next.cardIndex);
+    if (next.cardIndex !== previous.cardIndex) {
+      clipPlayer.stopClip();
+    } else if (isShowingBack(next)) {
+      clipPlayer.playClip(getLocalized(item, 'audio', target));
+    }
+    if (next.flipCount === 1) {
+      progress.actions.markItemSeen(item);
+    }
+  }
+
+  const [state, dispatch] = useStateMachine<FlashcardsState, FlashcardsEvent>(
+    reduceFlashcards,
+    () => createFlashcards(cards.length),
+    handleTransition,
+  );
+
+  useEffect(() => {
+    rotationDegrees.set(isShowingBack(state) ? -EDGE_ON_DEGREES : EDGE_ON_DEGREES);
+    rotationDegrees.set(withTiming(0, TURN_BACK));
+  }, [rotationDegrees, state]);
+
+  function dispatchInTransition(event: FlashcardsEvent): void {
+    startTransition(() => {
+      dispatch(event);
+    });
+  }
+
+  const cardIndex = Math.min(state.cardIndex, cards.length - 1);
+  return {
+    item: getElement(cards, cardIndex),
+    cardIndex,
+    isFlipped: isShowingBack(state),
+    isCardSeen: state.flipCount > 0,
+    rotationDegrees,
+    flipCard: () => dispatchInTransition({ type: 'flip' }),
+    showNextCard: () => dispatchInTransition({ type: 'next' }),
+  };
+}
