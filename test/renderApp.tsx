@@ -35,8 +35,14 @@ export function pressRadio(name: string | RegExp) {
   fireEvent.press(screen.getByRole('radio', { name }));
 }
 
+/** Runs the task in which `usePendingNavigation` navigates. */
+export function completeNavigation() {
+  advanceTime(0);
+}
+
 export function pressTab(name: string) {
   fireEvent.press(screen.getByRole('tab', { name }));
+  completeNavigation();
 }
 
 export function advanceTime(durationMs: number) {

@@ -3,13 +3,14 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import House from 'lucide-react-native/icons/house';
 import LayoutList from 'lucide-react-native/icons/layout-list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewProps } from 'react-native';
 
 import { BasePressable } from '../components/BasePressable';
 import { ThemedIcon } from '../components/ThemedIcon';
 import { ThemedText } from '../components/ThemedText';
+import { usePendingNavigation } from '../hooks/usePendingNavigation';
 
 const TABS = [
   { routeName: 'Home', labelKey: 'common.tabs.home', icon: House },
@@ -24,32 +25,50 @@ const TAB_LIST_PROPS = Platform.select<ViewProps>({
   default: { role: 'tablist' },
 });
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const TabButton = memo(function TabButton({
+  tab,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
+  const [isPending, selectTab] = usePendingNavigation(() => navigation.navigate(tab.routeName));
+  const color = isSelected || isPending ? 'primary' : 'foregroundMuted';
+  return (
+    <BasePressable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={selectTab}
+      className="min-h-14 flex-1 items-center justify-center gap-0.5"
+    >
+      <ThemedIcon icon={tab.icon} color={color} size={24} />
+      <ThemedText variant="compact" color={color} numberOfLines={1}>
+        {t(tab.labelKey)}
+      </ThemedText>
+    </BasePressable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View
       {...TAB_LIST_PROPS}
       className="flex-row border-t border-outline bg-screen-background"
       style={{ paddingBottom: insets.bottom }}
     >
-      {TABS.map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routeNames[state.index] === routeName;
-        const color = isSelected ? 'primary' : 'foregroundMuted';
-        return (
-          <BasePressable
-            key={routeName}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
-            className="min-h-14 flex-1 items-center justify-center gap-0.5"
-          >
-            <ThemedIcon icon={icon} color={color} size={24} />
-            <ThemedText variant="compact" color={color} numberOfLines={1}>
-              {t(labelKey)}
-            </ThemedText>
-          </BasePressable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.routeName}
+          tab={tab}
+          isSelected={tab.routeName === state.routeNames[state.index]}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

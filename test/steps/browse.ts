@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, pressTab } from '../renderApp';
+import { completeNavigation, pressButton, pressTab } from '../renderApp';
 
 /** These steps operate the English interface. */
 
 export function openPitching() {
   pressTab('Categories');
   pressButton(/^Pitching/);
+  completeNavigation();
 }
 
 export function getNoteField() {

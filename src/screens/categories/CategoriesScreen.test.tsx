@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { catalog } from '../../../test/createTestRuntime';
-import { pressButton, pressTab, renderApp } from '../../../test/renderApp';
+import { completeNavigation, pressButton, pressTab, renderApp } from '../../../test/renderApp';
 
 const PITCHING_ITEM_COUNT = catalog.getCategoryItems('pitching').length;
 
@@ -22,6 +22,18 @@ it('names the categories in Spanish for a Spanish speaker', () => {
 
   const name = `Picheo · 0 de ${PITCHING_ITEM_COUNT} dominadas`;
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('opens a category once for a double tap', () => {
+  renderApp();
+  pressTab('Categories');
+  pressButton(/^Pitching/);
+  pressButton(/^Pitching/);
+  completeNavigation();
+
+  pressButton('Back');
+
+  expect(screen.getByRole('tab', { name: 'Categories' })).toBeSelected();
 });
 
 it('opens Search', () => {

@@ -11,6 +11,7 @@ import type { Category } from '../../../domain/content';
 import { getLocalized } from '../../../domain/language';
 import type { MasterySummary } from '../../../domain/mastery';
 import { useLanguages } from '../../../hooks/useLanguages';
+import { usePendingNavigation } from '../../../hooks/usePendingNavigation';
 import { CategoryRing } from './CategoryRing';
 
 /** The summary's numbers are separate props, so that an answer re-renders only its category. */
@@ -25,14 +26,17 @@ export const CategoryRow = memo(function CategoryRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { base, target } = useLanguages();
+  const [isOpening, openCategory] = usePendingNavigation(() =>
+    navigation.navigate('CategoryDetail', { categoryId: category.id }),
+  );
   const { masteredCount, itemCount } = mastery;
   const name = getLocalized(category, 'name', base);
 
   return (
     <BasePressable
       aria-label={`${name} · ${t('browse.mastered', { mastered: masteredCount, total: itemCount })}`}
-      onPress={() => navigation.navigate('CategoryDetail', { categoryId: category.id })}
-      className="flex-row items-center gap-3 py-3"
+      onPress={openCategory}
+      className={`-mx-gutter flex-row items-center gap-3 px-gutter py-3 ${isOpening ? 'bg-muted-background' : 'bg-screen-background'}`}
     >
       <CategoryRing categoryId={category.id} mastery={mastery} />
       {/* With large text, the count wraps below the names. */}
