@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -8,8 +8,6 @@ import { SearchResults } from './components/SearchResults';
 
 export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
-  // A keystroke paints the field first. The results follow in a render that typing can interrupt.
-  const deferredQuery = useDeferredValue(query);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -21,7 +19,7 @@ export function SearchScreen(): ReactElement {
           </ScreenHeader>
         }
       >
-        <SearchResults query={deferredQuery} onChangeQuery={setQuery} />
+        <SearchResults query={query} onChangeQuery={setQuery} />
       </ScreenLayout>
     </KeyboardAvoidingView>
   );

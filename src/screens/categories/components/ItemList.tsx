@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 
 import { Divider } from '../../../components/Divider';
@@ -8,7 +8,8 @@ import { SCREEN_PADDING } from '../../../theme/tokens';
 /** A batch renders without yielding, so a small one keeps taps and keystrokes responsive. */
 const BATCH_ROW_COUNT = 2;
 const BATCH_INTERVAL_MS = 16;
-const RENDERED_VIEWPORT_COUNT = 5;
+/** Few rows are rendered ahead before the first scroll, since the next keystroke discards them. */
+const RENDERED_VIEWPORT_COUNTS = { beforeScroll: 2, afterScroll: 5 };
 
 interface ItemListProps {
   items: readonly Item[];
@@ -27,6 +28,7 @@ export function ItemList({
   renderItem,
   onScroll,
 }: ItemListProps): ReactElement {
+  const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <FlatList
       data={items}
@@ -36,8 +38,11 @@ export function ItemList({
       initialNumToRender={initialRowCount}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
       updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
-      windowSize={RENDERED_VIEWPORT_COUNT}
-      onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
+      windowSize={RENDERED_VIEWPORT_COUNTS[hasScrolled ? 'afterScroll' : 'beforeScroll']}
+      onScroll={(event) => {
+        setHasScrolled(true);
+        onScroll?.(event.nativeEvent.contentOffset.y);
+      }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

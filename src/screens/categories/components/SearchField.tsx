@@ -1,5 +1,5 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, startTransition, useOptimistic, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
@@ -14,9 +14,18 @@ interface SearchFieldProps {
 export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  const [typedText, setTypedText] = useOptimistic(query);
+
+  /** A keystroke paints the field first. The results follow in a render that typing can interrupt. */
+  function changeText(text: string): void {
+    startTransition(() => {
+      setTypedText(text);
+      onChangeQuery(text);
+    });
+  }
 
   function clearQuery(): void {
-    onChangeQuery('');
+    changeText('');
     inputRef.current?.focus();
   }
 
@@ -32,8 +41,8 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
         autoCorrect={false}
         label={t('browse.search.label')}
         placeholder={t('home.search')}
-        value={query}
-        onChangeText={onChangeQuery}
+        value={typedText}
+        onChangeText={changeText}
         className="pr-12"
       />
       {query !== '' && (

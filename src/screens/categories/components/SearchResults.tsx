@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -26,11 +26,7 @@ function ResultSummary({ text }: { text: string }): ReactElement {
   );
 }
 
-/** Memoized, so that the urgent render of a keystroke skips it. */
-export const SearchResults = memo(function SearchResults({
-  query,
-  onChangeQuery,
-}: SearchResultsProps): ReactElement {
+export function SearchResults({ query, onChangeQuery }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const result = useSearchResult(query);
@@ -56,4 +52,4 @@ export const SearchResults = memo(function SearchResults({
       renderItem={({ item }) => <SearchResultRow item={item} query={query} />}
     />
   );
-});
+}
