@@ -1,5 +1,11 @@
-import { startTransition, useEffect } from 'react';
-import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { startTransition, useLayoutEffect } from 'react';
+import {
+  Easing,
+  type SharedValue,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { getElement } from '../../domain/arrays';
 import type { Item } from '../../domain/content';
@@ -31,21 +37,25 @@ export interface Flashcards {
 }
 
 /**
- * A tap turns the card edge-on without a render. The new face renders in a transition meanwhile,
- * and the card turns back once that face is committed.
+ * A tap starts turning the card away without a render. The new face renders in a transition
+ * meanwhile, and turns in from edge-on when it is committed.
  */
 export function useFlashcards(cards: readonly Item[], onFinish: () => void): Flashcards {
   const { progress, clipPlayer } = useRuntime();
   const { target } = useLanguages();
+  const isMotionReduced = useReducedMotion();
   const rotationDegrees = useSharedValue(0);
 
-  function handleTransition(next: FlashcardsState, previous: FlashcardsState): void {
+  function handleStateChange(next: FlashcardsState, previous: FlashcardsState): void {
     if (isDeckFinished(next)) {
       onFinish();
       return;
     }
-    const awayDegrees = isShowingBack(next) ? EDGE_ON_DEGREES : -EDGE_ON_DEGREES;
-    rotationDegrees.set(withTiming(awayDegrees, TURN_AWAY));
+    // With reduced motion, `withTiming` jumps to its target, and the card would blink.
+    if (!isMotionReduced) {
+      const awayDegrees = isShowingBack(next) ? EDGE_ON_DEGREES : -EDGE_ON_DEGREES;
+      rotationDegrees.set(withTiming(awayDegrees, TURN_AWAY));
+    }
     const item = getElement(cards, next.cardIndex);
     if (next.cardIndex !== previous.cardIndex) {
       clipPlayer.stopClip();
@@ -60,10 +70,10 @@ export function useFlashcards(cards: readonly Item[], onFinish: () => void): Fla
   const [state, dispatch] = useStateMachine<FlashcardsState, FlashcardsEvent>(
     reduceFlashcards,
     () => createFlashcards(cards.length),
-    handleTransition,
+    handleStateChange,
   );
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     rotationDegrees.set(isShowingBack(state) ? -EDGE_ON_DEGREES : EDGE_ON_DEGREES);
     rotationDegrees.set(withTiming(0, TURN_BACK));
   }, [rotationDegrees, state]);
