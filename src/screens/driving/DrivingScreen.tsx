@@ -1,6 +1,7 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { DeferredContent } from '../../components/DeferredContent';
 import { useRuntime } from '../../hooks/useRuntime';
 import { ActiveDrive } from './components/ActiveDrive';
 import { AudioUnavailable } from './components/AudioUnavailable';
@@ -8,8 +9,7 @@ import { DriveSummary } from './components/DriveSummary';
 
 /** Shows the runner's drive, which must be started before navigating here, and then its result. */
 export function DrivingScreen(): ReactElement | null {
-  // Deferred, so that the frame after a tap on `PauseButton` renders only that button.
-  const state = useDeferredValue(useStore(useRuntime().drivingRunner.state));
+  const state = useStore(useRuntime().drivingRunner.state);
 
   if (state.status === 'idle') {
     return null;
@@ -20,10 +20,12 @@ export function DrivingScreen(): ReactElement | null {
     return hasNothingPlayed ? <AudioUnavailable /> : <DriveSummary result={state.result} />;
   }
   return (
-    <ActiveDrive
-      isPaused={state.status === 'paused'}
-      position={state.position}
-      failedItem={state.failedItem}
-    />
+    <DeferredContent>
+      <ActiveDrive
+        isPaused={state.status === 'paused'}
+        position={state.position}
+        failedItem={state.failedItem}
+      />
+    </DeferredContent>
   );
 }

@@ -13,6 +13,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 /** A circle as tall as its parent allows, up to the content width of a 320-point screen. */
 const CONTAINER_STYLE = { flex: 1, maxHeight: 280, aspectRatio: 1 };
 
+/** Reads the runner's state itself, because the screen around it updates a frame later. */
 export function PauseButton(): ReactElement {
   const { t } = useTranslation();
   const { state, pause, resume } = useRuntime().drivingRunner;
