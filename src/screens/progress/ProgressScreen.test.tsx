@@ -113,6 +113,16 @@ describe('recent sessions', () => {
     expect(screen.getByText('Yesterday · Pitching · 7 home runs')).toBeOnTheScreen();
   });
 
+  it('shows the date in the new time zone after a trip', () => {
+    const app = openProgress({ sessions: [createRecord({ endedAt: '2027-03-02T06:00:00.000Z' })] });
+    pressTab('Home');
+
+    app.services.clock.setTimeZone('America/Los_Angeles');
+    pressTab('Progress');
+
+    expect(screen.getByText('March 1 · 7 home runs')).toBeOnTheScreen();
+  });
+
   it('adds the year to a date of another year', () => {
     openProgress({ sessions: [createRecord({ endedAt: '2026-09-05T15:00:00.000Z' })] });
 

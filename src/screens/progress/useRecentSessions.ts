@@ -1,23 +1,34 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { startTransition, useCallback, useState } from 'react';
 
+import type { LocalDate } from '../../domain/dates';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { SessionRecord } from '../../store/schema';
 
 const RECENT_SESSION_COUNT = 5;
 
-/** Returns the newest records first, or null before the first read. Reads again on each focus. */
-export function useRecentSessions(): SessionRecord[] | null {
-  const { progress } = useRuntime();
-  const [records, setRecords] = useState<SessionRecord[] | null>(null);
+export interface RecentSession {
+  record: SessionRecord;
+  /** In the time zone at the time of the read. */
+  endDate: LocalDate;
+}
+
+/** Returns the newest sessions first, or null before the first read. Reads again on each focus. */
+export function useRecentSessions(): RecentSession[] | null {
+  const { progress, services } = useRuntime();
+  const [sessions, setSessions] = useState<RecentSession[] | null>(null);
 
   useFocusEffect(
     useCallback(() => {
-      progress.loadRecentSessions(RECENT_SESSION_COUNT, (loadedRecords) => {
+      progress.loadRecentSessions(RECENT_SESSION_COUNT, (records) => {
+        const loadedSessions = records.map((record) => ({
+          record,
+          endDate: services.clock.toLocalTime(Date.parse(record.endedAt)).date,
+        }));
         // As a transition, the rows do not delay the frame that switches the tab.
-        startTransition(() => setRecords(loadedRecords));
+        startTransition(() => setSessions(loadedSessions));
       });
-    }, [progress]),
+    }, [progress, services]),
   );
-  return records;
+  return sessions;
 }

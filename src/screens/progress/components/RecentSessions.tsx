@@ -13,14 +13,14 @@ import { SessionRow } from './SessionRow';
 export function RecentSessions(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const records = useRecentSessions();
+  const sessions = useRecentSessions();
 
-  if (records === null) {
+  if (sessions === null) {
     return null;
   }
   return (
     <ProgressSection title={t('progress.sessions.title')}>
-      {records.length === 0 ? (
+      {sessions.length === 0 ? (
         <EmptyState
           icon={ClipboardList}
           title={t('progress.sessions.emptyTitle')}
@@ -33,8 +33,8 @@ export function RecentSessions(): ReactElement | null {
         </EmptyState>
       ) : (
         <MenuGroup>
-          {records.map((record) => (
-            <SessionRow key={record.id} record={record} />
+          {sessions.map((session) => (
+            <SessionRow key={session.record.id} {...session} />
           ))}
         </MenuGroup>
       )}

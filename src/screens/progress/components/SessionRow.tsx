@@ -17,8 +17,8 @@ import { getLocalized } from '../../../domain/language';
 import type { SessionType } from '../../../domain/xp';
 import { useLanguages } from '../../../hooks/useLanguages';
 import { useRuntime } from '../../../hooks/useRuntime';
-import type { SessionRecord } from '../../../store/schema';
 import { useDateFormatter } from '../useDateFormatter';
+import type { RecentSession } from '../useRecentSessions';
 
 const SESSION_FORMATS = {
   training: { icon: Dumbbell, nameKey: 'progress.sessions.training', scoreUnit: 'answers' },
@@ -31,16 +31,16 @@ const SESSION_FORMATS = {
   listening: { icon: Ear, nameKey: 'home.listening.title', scoreUnit: 'answers' },
 } as const satisfies Record<SessionType, { icon: LucideIcon; nameKey: string; scoreUnit: string }>;
 
-export function SessionRow({ record }: { record: SessionRecord }): ReactElement {
+export function SessionRow({ record, endDate }: RecentSession): ReactElement {
   const { t } = useTranslation();
-  const { catalog, services } = useRuntime();
+  const { catalog } = useRuntime();
   const { base } = useLanguages();
   const formatDate = useDateFormatter();
   const { icon, nameKey, scoreUnit } = SESSION_FORMATS[record.type];
   // `getCategory` would throw for the id of a category that is no longer bundled.
   const category = catalog.categories.find(({ id }) => id === record.categoryId);
   const details = [
-    formatDate(services.clock.toLocalTime(Date.parse(record.endedAt)).date),
+    formatDate(endDate),
     ...(category ? [getLocalized(category, 'name', base)] : []),
     t(`progress.sessions.scores.${scoreUnit}`, { count: record.score }),
   ];
