@@ -8,14 +8,15 @@ import { SCREEN_PADDING } from '../../../theme/tokens';
 /** A batch renders without yielding, so a small one keeps taps and keystrokes responsive. */
 const BATCH_ROW_COUNT = 2;
 const BATCH_INTERVAL_MS = 16;
-/** Few rows are rendered ahead before the first scroll, since the next keystroke discards them. */
-const RENDERED_VIEWPORT_COUNTS = { beforeScroll: 2, afterScroll: 5 };
+const RENDERED_VIEWPORT_COUNT = 5;
 
 interface ItemListProps {
   items: readonly Item[];
   header: ReactElement;
   /** Enough rows to fill a phone's screen. */
   initialRowCount: number;
+  /** The height that is rendered until the first scroll, in viewports. */
+  initialViewportCount?: number;
   renderItem: ListRenderItem<Item>;
   onScroll?(offsetY: number): void;
 }
@@ -25,6 +26,7 @@ export function ItemList({
   items,
   header,
   initialRowCount,
+  initialViewportCount = RENDERED_VIEWPORT_COUNT,
   renderItem,
   onScroll,
 }: ItemListProps): ReactElement {
@@ -38,7 +40,7 @@ export function ItemList({
       initialNumToRender={initialRowCount}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
       updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
-      windowSize={RENDERED_VIEWPORT_COUNTS[hasScrolled ? 'afterScroll' : 'beforeScroll']}
+      windowSize={hasScrolled ? RENDERED_VIEWPORT_COUNT : initialViewportCount}
       onScroll={(event) => {
         setHasScrolled(true);
         onScroll?.(event.nativeEvent.contentOffset.y);

@@ -11,6 +11,8 @@ import { SearchEmptyState } from './SearchEmptyState';
 import { SearchResultRow } from './SearchResultRow';
 
 const INITIAL_ROW_COUNT = 7;
+/** Off-screen rows would delay the next keystroke, which discards them. */
+const INITIAL_VIEWPORT_COUNT = 2;
 
 interface SearchResultsProps {
   query: string;
@@ -49,6 +51,7 @@ export function SearchResults({ query, onChangeQuery }: SearchResultsProps): Rea
       items={result.items}
       header={<ResultSummary text={summary} />}
       initialRowCount={INITIAL_ROW_COUNT}
+      initialViewportCount={INITIAL_VIEWPORT_COUNT}
       renderItem={({ item }) => <SearchResultRow item={item} query={query} />}
     />
   );
