@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 /**
@@ -6,13 +7,17 @@ import { useState } from 'react';
  * once shows its selection only after the next screen has rendered.
  */
 export function usePendingNavigation(navigate: () => void): [boolean, () => void] {
+  const navigation = useNavigation();
   const [isPending, setIsPending] = useState(false);
 
   function startNavigation(): void {
     setIsPending(true);
     setTimeout(() => {
       setIsPending(false);
-      navigate();
+      // A later tap may have opened another screen, which `navigate` would close or cover.
+      if (navigation.isFocused()) {
+        navigate();
+      }
     }, 0);
   }
 
