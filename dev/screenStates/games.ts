@@ -24,18 +24,27 @@ export async function openGame(app: AppDriver, gameId: ScoredGame): Promise<void
   await app.pressControl(app.t(`games.${gameId}.name`));
 }
 
+async function startGameFromHub(
+  app: AppDriver,
+  gameId: ScoredGame,
+  modeLabelKey?: ModeLabelKey,
+): Promise<void> {
+  await app.pressControl(app.t(`games.${gameId}.name`));
+  if (modeLabelKey !== undefined) {
+    await app.pressControl(app.t(modeLabelKey), 'radio');
+  }
+  await app.pressControl(app.t('games.start'));
+  await app.getControl(app.t('games.pause.open')).waitFor();
+}
+
 /** Starts a game in real time, and waits until it accepts an answer. */
 export async function startGame(
   app: AppDriver,
   gameId: ScoredGame,
   modeLabelKey?: ModeLabelKey,
 ): Promise<void> {
-  await openGame(app, gameId);
-  if (modeLabelKey !== undefined) {
-    await app.pressControl(app.t(modeLabelKey), 'radio');
-  }
-  await app.pressControl(app.t('games.start'));
-  await app.getControl(app.t('games.pause.open')).waitFor();
+  await openGames(app);
+  await startGameFromHub(app, gameId, modeLabelKey);
   await app.page.waitForTimeout(ANSWER_DELAY_MS);
 }
 
@@ -48,7 +57,10 @@ export async function startFrozenGame(
   // The reload makes the app use the installed clock from its first module on.
   await app.page.clock.pauseAt(Date.now() + CLOCK_INSTALL_MARGIN_MS);
   await app.page.reload();
-  await startGame(app, gameId, modeLabelKey);
+  await openGames(app);
+  // A tab navigates from a timer.
+  await app.page.clock.runFor(1);
+  await startGameFromHub(app, gameId, modeLabelKey);
   await app.page.clock.runFor(ANSWER_DELAY_MS);
 }
 
