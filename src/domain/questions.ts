@@ -1,6 +1,7 @@
 import type { Item } from './content';
 import { getLocalized, type Language, LANGUAGES } from './language';
-import { type RandomSource, shuffleArray } from './random';
+import { memoizeByIdentity } from './memoize';
+import { drawValues, type RandomSource, shuffleArray } from './random';
 import { toComparisonKey } from './text';
 
 export const OPTION_COUNT = 4;
@@ -17,23 +18,24 @@ export function listItemForms(item: Item, language: Language): string[] {
   return [item[language], ...(getLocalized(item, 'alternatives', language) ?? [])];
 }
 
-/** Caches a value derived from an item, because normalization is slow on Hermes. */
-export function memoizeByItem<Value>(compute: (item: Item) => Value): (item: Item) => Value {
-  const cache = new WeakMap<Item, Value>();
-  return (item) => {
-    const value = cache.get(item) ?? compute(item);
-    cache.set(item, value);
-    return value;
-  };
-}
+const groupByCategory = memoizeByIdentity((items: readonly Item[]) => {
+  const itemsByCategory = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = itemsByCategory.get(item.categoryId) ?? [];
+    group.push(item);
+    itemsByCategory.set(item.categoryId, group);
+  }
+  return itemsByCategory;
+});
 
-const getComparisonKeys = memoizeByItem((item) =>
+/** Cached, because normalization is slow on Hermes. */
+const getComparisonKeys = memoizeByIdentity((item: Item) =>
   LANGUAGES.flatMap((language) => listItemForms(item, language).map(toComparisonKey)),
 );
 
 /** False for an item such as "slider" and "el slider", whose prompt gives the answer away. */
-export const isAskable = memoizeByItem(
-  (item) => toComparisonKey(item.en) !== toComparisonKey(item.es),
+export const isAskable = memoizeByIdentity(
+  (item: Item) => toComparisonKey(item.en) !== toComparisonKey(item.es),
 );
 
 /** Returns whether the items share a text or an alternative, so that one could answer the other. */
@@ -51,14 +53,11 @@ export function buildQuestion(
   candidates: readonly Item[],
   random: RandomSource,
 ): Question {
-  const candidateFilters: ((candidate: Item) => boolean)[] = [
-    (candidate) => candidate.categoryId === item.categoryId && candidate.kind === item.kind,
-    (candidate) => candidate.categoryId === item.categoryId,
-    () => true,
-  ];
+  const sameCategory = groupByCategory(candidates).get(item.categoryId) ?? [];
+  const sameKind = sameCategory.filter((candidate) => candidate.kind === item.kind);
   const options = [item];
-  for (const isCandidate of candidateFilters) {
-    for (const candidate of shuffleArray(candidates.filter(isCandidate), random)) {
+  for (const pool of [sameKind, sameCategory, candidates]) {
+    for (const candidate of drawValues(pool, random)) {
       if (!options.some((option) => areItemsEquivalent(option, candidate))) {
         options.push(candidate);
       }

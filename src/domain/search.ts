@@ -38,17 +38,21 @@ function containsAll(indexed: IndexedText | undefined, fragments: readonly strin
   return indexed !== undefined && fragments.every((fragment) => indexed.text.includes(fragment));
 }
 
-function createDirectMatchers(queryKey: string, noteIndex: NoteIndex): Matcher[] {
+function rankDirectMatches(queryKey: string, itemIndex: ItemIndex, noteIndex: NoteIndex): Item[] {
   const terms = queryKey.split(' ');
   const wordStarts = terms.map((term) => ` ${term}`);
   const fragments = queryKey.length >= MIN_SUBSTRING_LENGTH ? terms : wordStarts;
-  return [
+  const isInNote: Matcher = ({ item }) => containsAll(noteIndex.get(item.id), fragments);
+  const isInItem: Matcher = (entry) => containsAll(entry, fragments);
+  // The first three ranks imply `isInItem`, so only the matching items are ranked.
+  const matches = itemIndex.filter((entry) => isInItem(entry) || isInNote(entry));
+  return rankItems(matches, [
     ({ keys }) => keys.includes(queryKey),
     ({ keys }) => keys.some((key) => key.startsWith(queryKey)),
     (entry) => containsAll(entry, wordStarts),
-    ({ item }) => containsAll(noteIndex.get(item.id), fragments),
-    (entry) => containsAll(entry, fragments),
-  ];
+    isInNote,
+    isInItem,
+  ]);
 }
 
 function createApproximateMatchers(queryKey: string, noteIndex: NoteIndex): Matcher[] {
@@ -83,20 +87,25 @@ export function searchItems(
     return { status: 'blank' };
   }
 
-  function findMatches(status: 'found' | 'approximate', matchers: Matcher[]): SearchResult {
-    const items = rankItems(itemIndex, matchers);
+  function createResult(status: 'found' | 'approximate', items: Item[]): SearchResult {
     return items.length > 0 ? { status, items } : { status: 'notFound' };
   }
 
   const queryKey = toComparisonKey(query);
   // Normalization leaves nothing of a query that has only emoji and punctuation.
   if (queryKey === '') {
-    return findMatches('found', [createLiteralMatcher(literalQuery, noteIndex)]);
+    return createResult(
+      'found',
+      rankItems(itemIndex, [createLiteralMatcher(literalQuery, noteIndex)]),
+    );
   }
-  const directResult = findMatches('found', createDirectMatchers(queryKey, noteIndex));
+  const directResult = createResult('found', rankDirectMatches(queryKey, itemIndex, noteIndex));
   return directResult.status === 'found'
     ? directResult
-    : findMatches('approximate', createApproximateMatchers(queryKey, noteIndex));
+    : createResult(
+        'approximate',
+        rankItems(itemIndex, createApproximateMatchers(queryKey, noteIndex)),
+      );
 }
 
 /** Returns the alternative that explains why `query` found `item`, unless its own texts do. */

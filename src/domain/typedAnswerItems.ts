@@ -1,13 +1,14 @@
 import type { Item } from './content';
 import { isWithinOneEdit } from './editDistance';
 import type { Language, LanguagePair } from './language';
-import { listItemForms, memoizeByItem } from './questions';
+import { memoizeByIdentity } from './memoize';
+import { listItemForms } from './questions';
 import { normalizeText } from './text';
 import { isExactMatch, isWithinTolerance, parseAnswer, type ParsedAnswer } from './typedAnswer';
 
 const NORMALIZED_FORM_GETTERS = {
-  en: memoizeByItem((item) => listItemForms(item, 'en').map(normalizeText)),
-  es: memoizeByItem((item) => listItemForms(item, 'es').map(normalizeText)),
+  en: memoizeByIdentity((item: Item) => listItemForms(item, 'en').map(normalizeText)),
+  es: memoizeByIdentity((item: Item) => listItemForms(item, 'es').map(normalizeText)),
 };
 
 /** Returns `item`, then the others that have its prompt as their text or as an alternative. */
