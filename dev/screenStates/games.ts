@@ -64,8 +64,14 @@ export async function startFrozenGame(
   await app.page.clock.runFor(ANSWER_DELAY_MS);
 }
 
+/** Waits for an open question and then for its feedback, since both render after their cause. */
 export async function pickOption(app: AppDriver, isCorrect: boolean): Promise<void> {
+  const markedOption = app.page.getByLabel(
+    new RegExp(`${app.t('quiz.optionCorrect', { text: '' })}$`),
+  );
+  await markedOption.waitFor({ state: 'detached' });
   await (await app.findOption(isCorrect)).click();
+  await markedOption.waitFor();
 }
 
 async function typeAnswer(app: AppDriver, isCorrect: boolean): Promise<void> {
