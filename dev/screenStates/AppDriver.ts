@@ -59,9 +59,11 @@ export class AppDriver {
     language: Language,
     isCorrect: boolean,
   ): Promise<Locator> {
-    const candidates = isCorrect
-      ? items
-      : this.catalog.items.filter((item) => !items.includes(item));
+    // By text and not by item, because regional variants share their text in the other language.
+    const correctTexts = items.map((item) => item[language]);
+    const candidates = this.catalog.items.filter(
+      (item) => correctTexts.includes(item[language]) === isCorrect,
+    );
     const texts = await this.page.getByRole('button').allInnerTexts();
     const name = texts.find((text) => candidates.some((item) => item[language] === text));
     if (name === undefined) {
