@@ -45,7 +45,7 @@ interface AnswerOptionProps {
   textVariant?: TextVariant;
 }
 
-/** Takes its color in the frame after its tap. Its icon and the rest of the screen follow in a transition. */
+/** Shows the status that `onPick` returns at once, as a color. The rest renders in a transition. */
 export function AnswerOption({
   text,
   language,

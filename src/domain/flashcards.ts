@@ -2,7 +2,7 @@ export interface FlashcardsState {
   cardCount: number;
   /** Equals `cardCount` after the last card. */
   cardIndex: number;
-  /** How many times the current card was turned over. It is seen from the first time on. */
+  /** The flips of the current card. A card counts as seen when this is at least 1. */
   flipCount: number;
 }
 

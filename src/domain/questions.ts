@@ -18,7 +18,7 @@ export function listItemForms(item: Item, language: Language): string[] {
   return [item[language], ...(getLocalized(item, 'alternatives', language) ?? [])];
 }
 
-const groupByCategory = memoizeByIdentity((items: readonly Item[]) => {
+const groupItemsByCategory = memoizeByIdentity((items: readonly Item[]) => {
   const itemsByCategory = new Map<string, Item[]>();
   for (const item of items) {
     const group = itemsByCategory.get(item.categoryId) ?? [];
@@ -53,10 +53,10 @@ export function buildQuestion(
   candidates: readonly Item[],
   random: RandomSource,
 ): Question {
-  const sameCategory = groupByCategory(candidates).get(item.categoryId) ?? [];
-  const sameKind = sameCategory.filter((candidate) => candidate.kind === item.kind);
+  const sameCategoryItems = groupItemsByCategory(candidates).get(item.categoryId) ?? [];
+  const sameKindItems = sameCategoryItems.filter((candidate) => candidate.kind === item.kind);
   const options = [item];
-  for (const pool of [sameKind, sameCategory, candidates]) {
+  for (const pool of [sameKindItems, sameCategoryItems, candidates]) {
     for (const candidate of drawValues(pool, random)) {
       if (!options.some((option) => areItemsEquivalent(option, candidate))) {
         options.push(candidate);

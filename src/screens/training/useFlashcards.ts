@@ -23,8 +23,8 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useStateMachine } from '../../hooks/useStateMachine';
 
 const EDGE_ON_DEGREES = 90;
-const TURN_AWAY = { duration: 80, easing: Easing.linear };
-const TURN_BACK = { duration: 200, easing: Easing.out(Easing.quad) };
+const TURN_OUT_TIMING = { duration: 80, easing: Easing.linear };
+const TURN_IN_TIMING = { duration: 200, easing: Easing.out(Easing.quad) };
 
 export interface Flashcards {
   item: Item;
@@ -54,7 +54,7 @@ export function useFlashcards(cards: readonly Item[], onFinish: () => void): Fla
     // With reduced motion, `withTiming` jumps to its target, and the card would blink.
     if (!isMotionReduced) {
       const awayDegrees = isShowingBack(next) ? EDGE_ON_DEGREES : -EDGE_ON_DEGREES;
-      rotationDegrees.set(withTiming(awayDegrees, TURN_AWAY));
+      rotationDegrees.set(withTiming(awayDegrees, TURN_OUT_TIMING));
     }
     const item = getElement(cards, next.cardIndex);
     if (next.cardIndex !== previous.cardIndex) {
@@ -75,7 +75,7 @@ export function useFlashcards(cards: readonly Item[], onFinish: () => void): Fla
 
   useLayoutEffect(() => {
     rotationDegrees.set(isShowingBack(state) ? -EDGE_ON_DEGREES : EDGE_ON_DEGREES);
-    rotationDegrees.set(withTiming(0, TURN_BACK));
+    rotationDegrees.set(withTiming(0, TURN_IN_TIMING));
   }, [rotationDegrees, state]);
 
   function dispatchInTransition(event: FlashcardsEvent): void {
